@@ -1,0 +1,9 @@
+pre-commit:
+  piped: true
+  jobs:
+    - name: prettier
+      run: npx prettier --write --ignore-unknown {staged_files}
+      stage_fixed: true
+    - name: eslint
+      glob: "*.{js,mjs,ts,tsx}"
+      run: npx eslint --max-warnings 0 --no-warn-ignored {staged_files}
