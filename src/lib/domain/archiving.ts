@@ -1,0 +1,26 @@
+import { toCalendarDate } from "@/lib/format/dates";
+import type { Bottle } from "@/lib/schemas/bottle";
+
+import { updateBottles } from "./bottles";
+import type { CatalogChange } from "./catalog-change";
+
+export type ArchiveInput = Pick<
+  Bottle,
+  "archivedAt" | "archiveReason" | "salePrice" | "saleCurrency"
+>;
+
+/** Archives the bottles, dated today by default. An archived bottle keeps its earlier record. */
+export function archiveBottles(bottleIds: readonly string[], input: ArchiveInput): CatalogChange {
+  return updateBottles(bottleIds, (bottle, { now }) => {
+    if (bottle.archived) return bottle;
+    const archivedAt = input.archivedAt ?? toCalendarDate(now);
+    return { ...bottle, ...input, archived: true, archivedAt };
+  });
+}
+
+export function unarchiveBottles(bottleIds: readonly string[]): CatalogChange {
+  return updateBottles(bottleIds, (bottle) => {
+    const { archivedAt, archiveReason, salePrice, saleCurrency, ...remainingFields } = bottle;
+    return { ...remainingFields, archived: false };
+  });
+}

@@ -1,0 +1,93 @@
+import * as z from "zod";
+
+import type { BottleInput } from "@/lib/domain/bottles";
+import { parseAgeYears } from "@/lib/format/quantity-parsing";
+import { bottleDetailsSchema } from "@/lib/schemas/bottle";
+import { sizeMlSchema } from "@/lib/schemas/bottle-records";
+import { createRangeSchema, currencySchema } from "@/lib/schemas/primitives";
+import type { PhotoFiles } from "@/lib/services/photo-picker";
+
+import {
+  createAmountField,
+  createDateField,
+  createOptionalField,
+  createStrengthField,
+  createVolumeField,
+  type FieldOptions,
+  lineField,
+  noteField,
+  requireField,
+} from "./field-schemas";
+
+const QUANTITY_MESSAGE = "Quantity must be a whole number from 1 to 99.";
+const quantitySchema = createRangeSchema(1, 99, QUANTITY_MESSAGE).int(QUANTITY_MESSAGE);
+const filePathSchema = z.templateLiteral([z.enum(["documents", "cache"]), "/", z.string()]);
+
+export type BottleFormValues = Record<
+  | keyof typeof bottleDetailsSchema.shape
+  | "purchasePrice"
+  | "purchaseCurrency"
+  | "purchaseDate"
+  | "seller"
+  | "quantity"
+  | "photoPath"
+  | "thumbnailPath",
+  string
+>;
+
+export type BottleFormOutput = { input: BottleInput; quantity: number; photo?: PhotoFiles };
+
+export function createBottleFormSchema(
+  options: FieldOptions,
+): z.ZodType<BottleFormOutput, BottleFormValues> {
+  const { shape } = bottleDetailsSchema;
+  return z
+    .object({
+      photoPath: createOptionalField(filePathSchema),
+      thumbnailPath: createOptionalField(filePathSchema),
+      name: requireField(lineField, "Enter a name."),
+      distillery: lineField,
+      category: createOptionalField(shape.category).transform((category) => category ?? "other"),
+      age: createOptionalField(shape.age, (text) => parseAgeYears(text, options.decimalMark)),
+      strengthAbv: createStrengthField(options),
+      sizeMl: createVolumeField(sizeMlSchema, "Size", options),
+      status: z.string().pipe(shape.status),
+      fillPercent: z.string().transform(Number).pipe(shape.fillPercent),
+      region: lineField,
+      caskNumber: lineField,
+      caskType: lineField,
+      purchasePrice: createAmountField(options),
+      purchaseCurrency: currencySchema,
+      purchaseDate: createDateField(options),
+      quantity: createOptionalField(quantitySchema, Number),
+      seller: lineField,
+      location: lineField,
+      country: lineField,
+      bottler: lineField,
+      vintageYear: createOptionalField(shape.vintageYear, Number),
+      bottlingYear: createOptionalField(shape.bottlingYear, Number),
+      batch: lineField,
+      bottleNumber: lineField,
+      openedAt: createDateField(options),
+      finishedAt: createDateField(options),
+      notes: noteField,
+    })
+    .transform(({ photoPath, thumbnailPath, quantity = 1, ...fields }) => {
+      const {
+        purchasePrice: price,
+        purchaseCurrency: currency,
+        purchaseDate: date,
+        seller,
+        ...details
+      } = fields;
+      const hasPurchase = [price, date, seller].some((value) => value !== undefined);
+      return {
+        input: {
+          ...details,
+          purchase: hasPurchase ? { price, currency, date, seller } : undefined,
+        },
+        quantity,
+        photo: photoPath && thumbnailPath && { path: photoPath, thumbnailPath },
+      };
+    });
+}
