@@ -1,0 +1,4 @@
+// TODO: implement.
+export class FakeSecureStore {
+  isImplemented = false;
+}

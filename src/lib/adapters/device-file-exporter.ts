@@ -1,0 +1,6 @@
+import type { FileExporter } from "@/lib/services/file-exporter";
+
+// TODO: implement.
+export function createDeviceFileExporter(): FileExporter {
+  return {} as FileExporter;
+}

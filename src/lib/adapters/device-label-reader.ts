@@ -1,0 +1,6 @@
+import type { LabelReader } from "@/lib/services/label-reader";
+
+// TODO: implement.
+export function createDeviceLabelReader(): LabelReader {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Monitor } from "@/lib/services/monitor";
+
+// TODO: implement.
+export function createDeviceMonitor(): Monitor {
+  return {};
+}

@@ -1,0 +1,44 @@
+import { File } from "expo-file-system";
+import * as ImagePicker from "expo-image-picker";
+
+import type { PhotoPicker, PhotoPickResult, PickedPhoto } from "@/lib/services/photo-picker";
+
+import { moveToTemporaryStorage } from "./device-files";
+import { encodePhoto } from "./photo-encoding";
+
+async function encodeAssets({ assets }: ImagePicker.ImagePickerResult): Promise<PhotoPickResult> {
+  const photos: PickedPhoto[] = [];
+  // One at a time, because each image is decoded at full size.
+  for (const { uri } of assets ?? []) {
+    try {
+      photos.push(await encodePhoto(uri, moveToTemporaryStorage));
+    } finally {
+      // The picker's copy in the cache still holds the GPS tags.
+      new File(uri).delete();
+    }
+  }
+  const [firstPhoto, ...otherPhotos] = photos;
+  if (!firstPhoto) return { status: "cancelled" };
+  return { status: "picked", photos: [firstPhoto, ...otherPhotos] };
+}
+
+export function createDevicePhotoPicker(): PhotoPicker {
+  return {
+    async pickPhotos(source, maxCount) {
+      if (source === "library") {
+        // The system picker needs no permission.
+        const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
+        return encodeAssets(await ImagePicker.launchImageLibraryAsync(options));
+      }
+      const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+      return granted ? encodeAssets(await ImagePicker.launchCameraAsync()) : { status: "denied" };
+    },
+
+    async getPendingPhoto() {
+      const pendingResult = await ImagePicker.getPendingResultAsync();
+      if (!pendingResult || !("assets" in pendingResult)) return null;
+      const result = await encodeAssets(pendingResult);
+      return result.status === "picked" ? result.photos[0] : null;
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import type { ScreenPrivacy } from "@/lib/services/screen-privacy";
+
+// TODO: implement.
+export function createDeviceScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

@@ -1,0 +1,2 @@
+// TODO: implement.
+export function installTextDecoder(): void {}
