@@ -1,0 +1,1 @@
+export { AddBottleScreen as default } from "@/components/bottle-form/AddBottleScreen";

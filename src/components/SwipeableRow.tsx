@@ -1,0 +1,86 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
+import { type AccessibilityProps, View } from "react-native";
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { createThemedStyles, useColors } from "@/styles/theme";
+import { spacing } from "@/styles/tokens";
+
+import { AppText } from "./AppText";
+import { type Tone, TONE_COLORS } from "./Badge";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+export type RowAction = { label: string; icon: IconName; tone: Tone; onPress: () => void };
+
+type SwipeableRowProps = PropsWithChildren<{
+  /** Identifies the record. A recycled row closes when it changes. */
+  recordId: string;
+  actions: readonly RowAction[];
+}>;
+
+/** Returns the props that offer `actions` to screen readers. Put them on the row's main control. */
+export function getAccessibilityActionProps(actions: readonly RowAction[]): AccessibilityProps {
+  return {
+    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+  };
+}
+
+/** Reveals `actions` when swiped to the left. The child needs an opaque background. */
+export function SwipeableRow({ recordId, actions, children }: SwipeableRowProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => {
+    swipeableRef.current?.reset();
+  }, [recordId]);
+
+  function renderActions(): ReactNode {
+    return (
+      <View aria-hidden style={styles.actions}>
+        {actions.map(({ label, icon, tone, onPress }) => (
+          <Touchable
+            key={label}
+            tabIndex={-1}
+            onPress={() => {
+              swipeableRef.current?.close();
+              onPress();
+            }}
+            style={[styles.action, { backgroundColor: colors[TONE_COLORS[tone].background] }]}
+          >
+            <Icon name={icon} color={TONE_COLORS[tone].content} />
+            <AppText variant="caption" color={TONE_COLORS[tone].content} maxFontSizeMultiplier={2}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      enabled={actions.length > 0}
+      overshootRight={false}
+      renderRightActions={renderActions}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  actions: { flexDirection: "row" },
+  action: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    minWidth: 80,
+    paddingHorizontal: spacing.md,
+  },
+}));

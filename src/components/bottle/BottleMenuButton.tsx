@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { IconActionButton } from "@/components/IconActionButton";
+import { navigateBack } from "@/components/navigation/navigate-back";
+import { type MenuItem, MenuSheet } from "@/components/overlay/MenuSheet";
+import { usePrompts } from "@/contexts/prompt-context";
+import { useSetting } from "@/hooks/use-catalog";
+import { useCommitChange } from "@/hooks/use-commit-change";
+import { unarchiveBottles } from "@/lib/domain/archiving";
+import { deleteBottles } from "@/lib/domain/bottles";
+import { getBottleCurrency } from "@/lib/domain/valuation";
+import type { Bottle } from "@/lib/schemas/bottle";
+
+import { ArchiveSheet } from "./ArchiveSheet";
+
+export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
+  const commitChange = useCommitChange();
+  const defaultCurrency = useSetting("defaultCurrency");
+  const { requestConfirmation, showToast } = usePrompts();
+  const [openSheet, setOpenSheet] = useState<"menu" | "archive">();
+
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${bottle.name}?`,
+      message: "Its photos, notes, drams and values go with it, for good. Archive it to keep them.",
+      confirmLabel: "Delete bottle",
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await commitChange(deleteBottles([bottle.id])))) return;
+    navigateBack();
+    showToast({ message: "Bottle deleted" });
+  }
+
+  const items: MenuItem[] = [
+    {
+      title: "Add another like this",
+      icon: "content-copy",
+      onPress: () => router.navigate(`/bottles/new?sourceBottleId=${bottle.id}`),
+    },
+    bottle.archived
+      ? {
+          title: "Unarchive",
+          icon: "archive-arrow-up-outline",
+          onPress: () => commitChange(unarchiveBottles([bottle.id])),
+        }
+      : { title: "Archive", icon: "archive-outline", onPress: () => setOpenSheet("archive") },
+    { title: "Delete", icon: "trash-can-outline", isDestructive: true, onPress: requestDeletion },
+  ];
+
+  return (
+    <>
+      <IconActionButton
+        icon="dots-vertical"
+        label="More actions"
+        onPress={() => setOpenSheet("menu")}
+      />
+      {openSheet === "menu" && (
+        <MenuSheet title={bottle.name} items={items} onClose={() => setOpenSheet(undefined)} />
+      )}
+      {openSheet === "archive" && (
+        <ArchiveSheet
+          bottleIds={[bottle.id]}
+          defaultCurrency={getBottleCurrency(bottle) ?? defaultCurrency}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

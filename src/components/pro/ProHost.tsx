@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// TODO: implement.
+export function ProHost(): ReactNode {
+  return null;
+}

@@ -1,0 +1,90 @@
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useState,
+} from "react";
+
+import { CatalogRepository } from "@/lib/database/catalog-repository";
+import type { Catalog } from "@/lib/schemas/catalog";
+
+import { useServices } from "./services-context";
+import { useRequiredContext } from "./use-required-context";
+
+const CATALOG_QUERY_KEY = ["catalog"];
+
+const RepositoryContext = createContext<CatalogRepository | null>(null);
+
+// The default scheduler is setTimeout, which shows a saved change one frame late.
+notifyManager.setScheduler((notifyObservers) => void Promise.resolve().then(notifyObservers));
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false },
+      // A finished mutation holds a whole snapshot, so it is released as soon as it is unused.
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
+
+export function CatalogProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const [repository] = useState(() => new CatalogRepository(services));
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <RepositoryContext value={repository}>{children}</RepositoryContext>
+    </QueryClientProvider>
+  );
+}
+
+export function useCatalogRepository(): CatalogRepository {
+  return useRequiredContext(RepositoryContext, "RepositoryContext");
+}
+
+/** Observes the snapshot, which is loaded once. `select` must not build a new object. */
+export function useCatalogQuery<TSelected>(
+  select: (catalog: Catalog) => TSelected,
+): UseQueryResult<TSelected> {
+  const repository = useCatalogRepository();
+  return useQuery({
+    queryKey: CATALOG_QUERY_KEY,
+    queryFn: () => repository.loadCatalog(),
+    select,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    structuralSharing: false,
+    retryOnMount: false,
+  });
+}
+
+/** Returns a function that shows a snapshot, returned by the repository, on every screen. */
+export function usePublishCatalog(): (catalog: Catalog) => void {
+  const queryClient = useQueryClient();
+  return useCallback(
+    (catalog) => {
+      queryClient.setQueryData(CATALOG_QUERY_KEY, catalog);
+    },
+    [queryClient],
+  );
+}
+
+/** Returns a function that reads the current snapshot, for handlers that outlive their render. */
+export function useGetCatalog(): () => Catalog {
+  const queryClient = useQueryClient();
+  return useCallback(() => {
+    const catalog = queryClient.getQueryData<Catalog>(CATALOG_QUERY_KEY);
+    if (!catalog) throw new Error("the catalog must be loaded before its snapshot is read");
+    return catalog;
+  }, [queryClient]);
+}

@@ -1,0 +1,10 @@
+import { useWindowDimensions } from "react-native";
+
+/** Side-by-side layouts need this many points of width at the default text size. */
+const MIN_ROW_LAYOUT_WIDTH = 290;
+
+/** Returns whether the text is so large for this screen that rows must stack. */
+export function useIsLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_ROW_LAYOUT_WIDTH;
+}

@@ -1,0 +1,41 @@
+import { useMutation } from "@tanstack/react-query";
+import { Linking } from "react-native";
+
+import { type Confirmation, usePrompts } from "@/contexts/prompt-context";
+import { useServices } from "@/contexts/services-context";
+import type { PhotoSource, PickedPhoto } from "@/lib/services/photo-picker";
+
+const CAMERA_DENIED_CONFIRMATION: Confirmation = {
+  title: "Camera access is off",
+  message:
+    "Dunnage uses the camera only to photograph your bottles and their papers. Allow it in Settings, or choose a photo from your library.",
+  confirmLabel: "Open Settings",
+  cancelLabel: "Not now",
+};
+
+type PhotoPickerActions = {
+  /** Resolves to no photos after a cancel, a denial or a failure. It explains the last two. */
+  pickPhotos: (source: PhotoSource, maxCount?: number) => Promise<PickedPhoto[]>;
+  isPicking: boolean;
+};
+
+export function usePhotoPicker(): PhotoPickerActions {
+  const { photoPicker } = useServices();
+  const { requestConfirmation, showToast } = usePrompts();
+
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: async ({ source, maxCount }: { source: PhotoSource; maxCount: number }) => {
+      const result = await photoPicker.pickPhotos(source, maxCount);
+      if (result.status === "denied" && (await requestConfirmation(CAMERA_DENIED_CONFIRMATION))) {
+        await Linking.openSettings();
+      }
+      return result.status === "picked" ? result.photos : [];
+    },
+    onError: () => showToast({ message: "Couldn't get that photo. Try again.", isError: true }),
+  });
+
+  return {
+    pickPhotos: (source, maxCount = 1) => mutateAsync({ source, maxCount }).catch(() => []),
+    isPicking: isPending,
+  };
+}

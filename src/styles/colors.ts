@@ -1,0 +1,81 @@
+export const lightColors = {
+  background: "#FAF6EF",
+  surface: "#FFFFFF",
+  surfaceVariant: "#F2EADC",
+  onSurface: "#231A12",
+  onSurfaceVariant: "#66584A",
+  primary: "#8F4A0E",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#FBE6C8",
+  onPrimaryContainer: "#4A2502",
+  tertiary: "#8E2A22",
+  onTertiary: "#FFFFFF",
+  tertiaryContainer: "#F8E1DC",
+  success: "#2F6B45",
+  successContainer: "#DFF0E2",
+  error: "#B3261E",
+  onError: "#FFFFFF",
+  outline: "#8C7C6A",
+  outlineVariant: "#E6DBC9",
+  inverseSurface: "#30261D",
+  inverseOnSurface: "#F3EADD",
+  inversePrimary: "#F0B060",
+  backdrop: "rgba(22, 17, 13, 0.55)",
+  fillIndicator: "#C97A1C",
+  bottleGlass: "#E4D9C5",
+};
+
+export type Colors = typeof lightColors;
+export type ColorRole = keyof Colors;
+
+export const darkColors: Colors = {
+  background: "#16110D",
+  surface: "#221A14",
+  surfaceVariant: "#30261D",
+  onSurface: "#F3EADD",
+  onSurfaceVariant: "#BFAF9B",
+  primary: "#F0B060",
+  onPrimary: "#3A1E00",
+  primaryContainer: "#523009",
+  onPrimaryContainer: "#FBE6C8",
+  tertiary: "#F0A196",
+  onTertiary: "#4A1C17",
+  tertiaryContainer: "#4A1C17",
+  success: "#93D3A6",
+  successContainer: "#1E3826",
+  error: "#FFB4AB",
+  onError: "#5C120D",
+  outline: "#8F7F6C",
+  outlineVariant: "#3B2F24",
+  inverseSurface: "#F3EADD",
+  inverseOnSurface: "#231A12",
+  inversePrimary: "#8F4A0E",
+  backdrop: "rgba(0, 0, 0, 0.65)",
+  fillIndicator: "#E39A3B",
+  bottleGlass: "#4A3C2F",
+};
+
+/** Artwork has the same colors in both themes. A pair is a gradient. */
+export const artworkColors = {
+  amberLiquid: ["#E9A23B", "#A85510"],
+  darkLiquid: ["#C8691F", "#6E2A0B"],
+  paleLiquid: ["#F2CB6B", "#CF9428"],
+  seal: ["#B8402F", "#741D18"],
+  shelf: ["#8A5F35", "#4E3219"],
+  wax: "#9C2F26",
+  cork: "#6B4A2E",
+  label: "#FCF3E1",
+  labelBorder: "#C9AE7C",
+  labelText: "#3A2412",
+  highlight: "#FFFFFF",
+} as const;
+
+export const CHART_SERIES_COLORS = [
+  "#C97A1C",
+  "#A8453A",
+  "#5E8B62",
+  "#5C82A3",
+  "#8F6A9E",
+  "#B39B3C",
+  "#8C7C6A",
+] as const;
