@@ -1,0 +1,22 @@
+import { registerApp } from "@/register-app";
+import type { DevServices } from "@dev/controls/dev-control";
+import { DEV_CONTROLS } from "@dev/controls/dev-controls";
+
+import { createBrowserServices } from "./browser-services";
+
+/** Runs the controls that the URL names, and removes them so that a reload keeps the data. */
+async function runUrlControls(services: DevServices): Promise<void> {
+  const parameters = new Set(location.search.slice(1).split("&"));
+  for (const control of DEV_CONTROLS) {
+    if (parameters.delete(control.urlParameter)) await control.run(services);
+  }
+  const url = new URL(location.href);
+  url.search = [...parameters].join("&");
+  history.replaceState(null, "", url);
+}
+
+export async function startInBrowser(): Promise<void> {
+  const services = await createBrowserServices();
+  await runUrlControls(services);
+  registerApp(services);
+}

@@ -1,0 +1,4 @@
+import type { DevControl } from "./dev-control";
+
+// TODO: implement.
+export const BILLING_CONTROLS: readonly DevControl[] = [];

@@ -1,0 +1,4 @@
+import type { DevControl } from "./dev-control";
+
+// TODO: implement.
+export const LABEL_CONTROLS: readonly DevControl[] = [];

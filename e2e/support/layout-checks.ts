@@ -1,0 +1,39 @@
+import type { Page } from "@playwright/test";
+import type axe from "axe-core";
+
+/** Returns the visible text that crosses a side of the screen outside a horizontal scroll view. */
+export function findOverflowingText(page: Page) {
+  return page.evaluate(() => {
+    function isInHorizontalScrollView(element: Element | null) {
+      if (!element) return false;
+      const { overflowX } = getComputedStyle(element);
+      return /auto|scroll/.test(overflowX) || isInHorizontalScrollView(element.parentElement);
+    }
+
+    return [...document.querySelectorAll('[class*="css-text"], input, textarea')]
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return left < -1 || right > innerWidth + 1;
+      })
+      .filter((element) => !element.closest('[aria-hidden="true"]'))
+      .filter((element) => !isInHorizontalScrollView(element.parentElement))
+      .map((element) => element.textContent || element.ariaLabel);
+  });
+}
+
+export async function findSeriousAccessibilityViolations(page: Page) {
+  if (await page.evaluate(() => !globalThis.axe))
+    await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
+  const { violations }: axe.AxeResults = await page.evaluate(() =>
+    globalThis.axe.run("#root", {
+      resultTypes: ["violations"],
+      // This rule is about scrolling with a desktop keyboard.
+      rules: { "scrollable-region-focusable": { enabled: false } },
+    }),
+  );
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
+    );
+}
