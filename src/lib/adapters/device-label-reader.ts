@@ -1,6 +1,17 @@
-import type { LabelReader } from "@/lib/services/label-reader";
+import { requireOptionalNativeModule } from "expo";
 
-// TODO: implement.
+import type { LabelReader, RecognizedLine } from "@/lib/services/label-reader";
+
+type TextRecognitionModule = {
+  recognizeLines(imageUri: string): Promise<RecognizedLine[]>;
+};
+
 export function createDeviceLabelReader(): LabelReader {
-  return {};
+  const nativeModule = requireOptionalNativeModule<TextRecognitionModule>("TextRecognition");
+  return {
+    async read(imageUri) {
+      if (!nativeModule) throw new Error("the TextRecognition module is not linked in this build");
+      return nativeModule.recognizeLines(imageUri);
+    },
+  };
 }
