@@ -1,11 +1,11 @@
 import { type ReactNode, useId } from "react";
 import Svg, { Circle, Defs, Path, Text } from "react-native-svg";
 
+import { SEAL_PATH } from "@/lib/constants/seal-shape";
 import { artworkColors } from "@/styles/colors";
 import { fontFamilies } from "@/styles/typography";
 
 import { GradientDefinition } from "./GradientDefinition";
-import { SEAL_PATH } from "./seal-shape";
 
 type SealArtworkProps = { size: number; emblem?: "monogram" | "plus" };
 
