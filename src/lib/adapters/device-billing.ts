@@ -1,6 +1,9 @@
+import { requireOptionalNativeModule } from "expo";
+
+import { StoreBilling } from "@/lib/billing/store-billing";
+import type { StoreModule } from "@/lib/billing/store-module";
 import type { Billing } from "@/lib/services/billing";
 
-// TODO: implement.
 export function createDeviceBilling(): Billing {
-  return {};
+  return new StoreBilling(requireOptionalNativeModule<StoreModule>("StoreBilling"));
 }
