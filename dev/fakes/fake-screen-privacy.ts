@@ -1,4 +1,9 @@
-// TODO: implement.
-export class FakeScreenPrivacy {
-  isImplemented = false;
+import type { ScreenPrivacy } from "@/lib/services/screen-privacy";
+
+export class FakeScreenPrivacy implements ScreenPrivacy {
+  isEnabled = false;
+
+  async setEnabled(isEnabled: boolean): Promise<void> {
+    this.isEnabled = isEnabled;
+  }
 }

@@ -1,2 +1,4 @@
-// TODO: implement.
-export type ScreenPrivacy = object;
+export type ScreenPrivacy = {
+  /** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+};
