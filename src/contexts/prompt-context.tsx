@@ -2,6 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useMemo, useStat
 
 import type { ProFeature } from "@/lib/domain/errors";
 
+import { type PendingPrompt, usePendingPrompt } from "./use-pending-prompt";
 import { useRequiredContext } from "./use-required-context";
 
 export type Toast = {
@@ -18,50 +19,40 @@ export type Confirmation = {
   isDestructive?: boolean;
 };
 
-/** A prompt on screen. `resolve` closes it and settles the promise of its caller. */
-type Pending<TRequest> = TRequest & { resolve: (isAccepted: boolean) => void };
-
 type PromptActions = {
   showToast: (toast: Toast) => void;
   hideToast: () => void;
   /** Opens the dialog. Resolves to whether the user confirmed. */
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  cancelConfirmation: () => void;
   /** Opens the Pro sheet, worded for `feature`. Resolves to whether Pro is now unlocked. */
   requestPro: (feature?: ProFeature) => Promise<boolean>;
 };
 
 type VisiblePrompts = {
   toast?: Toast;
-  confirmation?: Pending<Confirmation>;
-  proRequest?: Pending<{ feature?: ProFeature }>;
+  confirmation?: PendingPrompt<Confirmation>;
+  proRequest?: PendingPrompt<{ feature?: ProFeature }>;
 };
 
 const PromptActionsContext = createContext<PromptActions | null>(null);
 const VisiblePromptsContext = createContext<VisiblePrompts | null>(null);
 
-async function showPrompt<TRequest>(
-  request: TRequest,
-  setPending: (pending: Pending<TRequest> | undefined) => void,
-): Promise<boolean> {
-  const isAccepted = await new Promise<boolean>((resolve) => setPending({ ...request, resolve }));
-  setPending(undefined);
-  return isAccepted;
-}
-
 /** Holds the app's one toast, one confirmation dialog and one Pro sheet. */
 export function PromptProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast>();
-  const [confirmation, setConfirmation] = useState<VisiblePrompts["confirmation"]>();
-  const [proRequest, setProRequest] = useState<VisiblePrompts["proRequest"]>();
+  const [confirmation, confirmationActions] = usePendingPrompt<Confirmation>();
+  const [proRequest, proActions] = usePendingPrompt<{ feature?: ProFeature }>();
 
   const actions = useMemo<PromptActions>(
     () => ({
       showToast: setToast,
       hideToast: () => setToast(undefined),
-      requestConfirmation: (request) => showPrompt(request, setConfirmation),
-      requestPro: (feature) => showPrompt({ feature }, setProRequest),
+      requestConfirmation: confirmationActions.openPrompt,
+      cancelConfirmation: confirmationActions.cancelPrompt,
+      requestPro: (feature) => proActions.openPrompt({ feature }),
     }),
-    [],
+    [confirmationActions, proActions],
   );
 
   return (

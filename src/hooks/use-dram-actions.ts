@@ -28,9 +28,11 @@ export function useDramActions(bottleId: string): DramActions {
   const commitChange = useCommitChange();
   const getCatalog = useGetCatalog();
   const { formatVolume } = useFormatters();
-  const { showToast, requestConfirmation } = usePrompts();
+  const { showToast, requestConfirmation, cancelConfirmation } = usePrompts();
 
   async function requestUndo(dramId: string): Promise<void> {
+    // The toast is above dialogs, so Undo can be pressed during the offer to finish.
+    cancelConfirmation();
     const hasEditedNote = findBottle(getCatalog(), bottleId)?.journalEntries.some(
       (entry) => entry.dramId === dramId && entry.editedAt,
     );

@@ -1,13 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createBottleFixture } from "@test/support/fixtures";
+import { renderBottleScreen } from "@test/support/bottle-screen";
 import { enterText, pressButton, pressControl, pressToastAction } from "@test/support/interactions";
-import { renderApp } from "@test/support/render-app";
-
-function renderBottleScreen(overrides) {
-  const bottle = createBottleFixture({ sizeMl: 700, fillPercent: 100, ...overrides });
-  return renderApp({ bottles: [bottle], initialUrl: `/bottles/${bottle.id}` });
-}
 
 async function pour35Ml() {
   await pressButton("Log dram");
@@ -16,7 +10,7 @@ async function pour35Ml() {
 }
 
 it("check 3: shows 95% after a 35 ml dram from a full 700 ml bottle", async () => {
-  await renderBottleScreen({ status: "open" });
+  await renderBottleScreen({ status: "open", sizeMl: 700, fillPercent: 100 });
 
   await pour35Ml();
 

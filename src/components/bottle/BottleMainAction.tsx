@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/ActionButton";
 import { useCommitChange } from "@/hooks/use-commit-change";
-import { unarchiveBottles } from "@/lib/domain/archiving";
+import { useUnarchiveBottle } from "@/hooks/use-unarchive-bottle";
 import { finishBottle } from "@/lib/domain/bottles";
 import { canLogDram } from "@/lib/domain/drams";
 import type { Bottle } from "@/lib/schemas/bottle";
@@ -13,18 +13,13 @@ type BottleMainActionProps = { bottle: Bottle; onLogDram: () => void };
 /** The next step for the bottle: pour, finish, or bring it back. */
 export function BottleMainAction({ bottle, onLogDram }: BottleMainActionProps): ReactNode {
   const commitChange = useCommitChange();
+  const unarchiveBottle = useUnarchiveBottle(bottle);
 
   if (canLogDram(bottle)) {
     return <ActionButton label="Log dram" icon="glass-tulip" onPress={onLogDram} />;
   }
   if (bottle.archived) {
-    return (
-      <ActionButton
-        variant="tonal"
-        label="Unarchive"
-        onPress={() => commitChange(unarchiveBottles([bottle.id]))}
-      />
-    );
+    return <ActionButton variant="tonal" label="Unarchive" onPress={unarchiveBottle} />;
   }
   if (bottle.status === "finished") {
     return (

@@ -63,7 +63,7 @@ export function CalendarSheet({
         </View>
       }
     >
-      <View style={styles.calendar}>
+      <View testID="calendar" style={styles.calendar}>
         <Calendar
           locale={CALENDAR_LOCALE}
           mode="single"

@@ -1,0 +1,16 @@
+import { formatExactMoney, formatMoney } from "@/lib/format/money";
+
+it.each([
+  [1284, "GBP", "£1,284"],
+  [59.9, "EUR", "€59.90"],
+  [1.75, "KWD", "KWD\u00a01.750"],
+])("formats %d %s as %s", (amount, currency, expectedText) => {
+  expect(formatMoney({ amount, currency }, "en-GB")).toBe(expectedText);
+});
+
+it.each([
+  ["USD", "$72.00"],
+  ["JPY", "¥72"],
+])("formats an exact amount with the digits of %s", (currency, expectedText) => {
+  expect(formatExactMoney({ amount: 72, currency }, "en-US")).toBe(expectedText);
+});
