@@ -15,6 +15,7 @@ import {
 } from "react";
 
 import { CatalogRepository } from "@/lib/database/catalog-repository";
+import { recordDuration } from "@/lib/diagnostics/timing";
 import type { Catalog } from "@/lib/schemas/catalog";
 
 import { useServices } from "./services-context";
@@ -56,10 +57,11 @@ export function useCatalogRepository(): CatalogRepository {
 export function useCatalogQuery<TSelected>(
   select: (catalog: Catalog) => TSelected,
 ): UseQueryResult<TSelected> {
+  const services = useServices();
   const repository = useCatalogRepository();
   return useQuery({
     queryKey: CATALOG_QUERY_KEY,
-    queryFn: () => repository.loadCatalog(),
+    queryFn: () => recordDuration(services, "catalogLoad", () => repository.loadCatalog()),
     select,
     staleTime: Infinity,
     gcTime: Infinity,

@@ -1,16 +1,21 @@
-import { useEffect, useEffectEvent } from "react";
+import { useContext, useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
+
+import { IsLockedContext } from "@/contexts/lock-context";
 
 /** Takes over Android's Back button while the caller is mounted. The last one mounted wins. */
 export function useAndroidBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const isLocked = useContext(IsLockedContext);
+  const handleBack = useEffectEvent(() => {
+    // Beneath the lock, the event passes on to the lock screen's handler.
+    if (isLocked) return false;
+    onBack();
+    return true;
+  });
 
   useEffect(() => {
     if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBack());
     return () => subscription.remove();
   }, []);
 }

@@ -3,6 +3,8 @@ import { useCallback } from "react";
 
 import { useCatalogRepository, usePublishCatalog } from "@/contexts/catalog-context";
 import { usePrompts } from "@/contexts/prompt-context";
+import { useServices } from "@/contexts/services-context";
+import { recordDuration } from "@/lib/diagnostics/timing";
 import type { CatalogChange } from "@/lib/domain/catalog-change";
 import { getUserMessage, ProRequiredError } from "@/lib/domain/errors";
 import type { Catalog } from "@/lib/schemas/catalog";
@@ -17,12 +19,13 @@ export type CommitChange = (change: CatalogChange) => Promise<Catalog | null>;
  * that needs Pro opens the Pro sheet, and is applied after a purchase.
  */
 export function useCommitChange(): CommitChange {
+  const services = useServices();
   const repository = useCatalogRepository();
   const publishCatalog = usePublishCatalog();
   const { showToast, requestPro } = usePrompts();
 
   async function commitAndPublish(change: CatalogChange): Promise<Catalog> {
-    const catalog = await repository.commitChange(change);
+    const catalog = await recordDuration(services, "commit", () => repository.commitChange(change));
     publishCatalog(catalog);
     return catalog;
   }
