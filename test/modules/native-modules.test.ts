@@ -38,7 +38,7 @@ function parseNativeDefinition(source: string) {
   };
 }
 
-/** Reads the type argument of requireOptionalNativeModule, which `source` must also declare. */
+/** Reads the type that each call of requireOptionalNativeModule names as its type argument. */
 function parseTypeScriptDefinitions(source: string) {
   const calls = source.matchAll(/requireOptionalNativeModule<(\w+)>\(\s*"(\w+)"/g);
   return Array.from(calls, ([, typeName, moduleName]) => {
@@ -53,9 +53,7 @@ function parseTypeScriptDefinitions(source: string) {
   });
 }
 
-const typeScriptDefinitions = ["src/lib/adapters", "modules"]
-  .flatMap((directory) => readSources(directory, ".ts"))
-  .flatMap(parseTypeScriptDefinitions);
+const typeScriptDefinitions = parseTypeScriptDefinitions(readSources("src/lib", ".ts").join("\n"));
 
 const localModules = readdirSync("modules", { withFileTypes: true })
   .filter((entry) => entry.isDirectory())
