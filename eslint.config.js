@@ -73,6 +73,11 @@ module.exports = defineConfig([
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      // An inline require defers the evaluation of xlsx. Jest cannot run import().
+      "@typescript-eslint/no-require-imports": [
+        "error",
+        { allow: ["/read-workbook$", "\\.json$"] },
+      ],
       // tsc checks these, and each rule parses every imported package again.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

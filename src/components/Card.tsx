@@ -11,7 +11,7 @@ import { AppText } from "./AppText";
 type CardProps = PropsWithChildren<{
   title?: string;
   /** A text button beside the title. */
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; isBusy?: boolean };
   style?: StyleProp<ViewStyle>;
 }>;
 

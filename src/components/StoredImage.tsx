@@ -9,6 +9,8 @@ type StoredImageProps = {
   /** The accessible name. Without it the image is decorative. */
   label?: string;
   contentFit?: ImageContentFit;
+  /** Pass false for an image that can be zoomed. */
+  allowDownscaling?: boolean;
   /** Shown instead when the file is missing or cannot be decoded. */
   fallback?: ReactNode;
   style: ImageProps["style"];
@@ -18,6 +20,7 @@ export function StoredImage({
   path,
   label = "",
   contentFit = "cover",
+  allowDownscaling = true,
   fallback,
   style,
 }: StoredImageProps): ReactNode {
@@ -33,6 +36,7 @@ export function StoredImage({
       accessibilityLabel={label}
       accessible={label !== ""}
       contentFit={contentFit}
+      allowDownscaling={allowDownscaling}
       // A disk cache would keep a copy of a photo after its deletion.
       cachePolicy="memory"
       onError={() => setFailedPath(path)}

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { type Fact, FactGrid } from "@/components/FactGrid";
 import { useFormatters } from "@/hooks/use-formatters";
+import { isBottleActive } from "@/lib/domain/bottle-limit";
 import { getPricePaid, getSalePrice } from "@/lib/domain/valuation";
 import { formatDate } from "@/lib/format/dates";
 import type { Formatters } from "@/lib/format/formatters";
@@ -36,8 +37,9 @@ function getBottleFacts(bottle: Bottle, formatters: Formatters): Fact[] {
     createFact("Paid", getPricePaid(bottle), formatters.formatMoney),
     createFact("Bought", bottle.purchase?.date, formatDate),
     createFact("Seller", bottle.purchase?.seller),
-    createFact("Opened", bottle.openedAt, formatDate),
-    createFact("Finished", bottle.finishedAt, formatDate),
+    // The status badge already shows the date of the current status.
+    createFact("Opened", isBottleActive(bottle) ? undefined : bottle.openedAt, formatDate),
+    createFact("Finished", bottle.archived ? bottle.finishedAt : undefined, formatDate),
     createFact("Sold for", getSalePrice(bottle), formatters.formatMoney),
   ];
 }

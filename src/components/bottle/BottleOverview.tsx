@@ -13,18 +13,21 @@ import { BottlePortrait } from "./BottlePortrait";
 import { FillGauge } from "./FillGauge";
 import { StatusBadge } from "./StatusBadge";
 
+const MAX_SHORT_NAME_LENGTH = 28;
+
 /** The top of the bottle screen: picture, name, status and fill. */
 export function BottleOverview({ bottle }: { bottle: Bottle }): ReactNode {
   const isStacked = useIsLargeText();
   const { getCurrentTime } = useServices();
   const origin = joinDetails([bottle.distillery, bottle.region]);
+  const isShortName = !isStacked && bottle.name.length <= MAX_SHORT_NAME_LENGTH;
   return (
     <View style={[styles.overview, !isStacked && styles.row]}>
       <BottlePortrait bottle={bottle} />
       <View style={[styles.summary, !isStacked && styles.rowSummary]}>
         <View style={styles.identity}>
           <AppText variant="overline">{bottle.category}</AppText>
-          <AppText variant="headline" role="heading" style={styles.name}>
+          <AppText variant="title" role="heading" style={isShortName && styles.shortName}>
             {bottle.name}
           </AppText>
           {origin !== "" && <AppText color="onSurfaceVariant">{origin}</AppText>}
@@ -44,6 +47,6 @@ const styles = StyleSheet.create({
   summary: { justifyContent: "space-between", gap: spacing.md },
   rowSummary: { flex: 1 },
   identity: { gap: 2 },
-  name: { fontSize: 26, lineHeight: 32 },
+  shortName: { fontSize: 26, lineHeight: 32 },
   status: { alignItems: "flex-start", marginTop: spacing.xs },
 });

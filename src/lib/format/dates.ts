@@ -3,6 +3,7 @@ import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
 const CALENDAR_DATE_LENGTH = "YYYY-MM-DD".length;
+const MONTH_NAMES = Array.from({ length: 12 }, (_, index) => format(new Date(2000, index), "MMMM"));
 
 /** Returns `date` in ISO 8601 with the local UTC offset. */
 export function toTimestamp(date: Date): string {
@@ -29,20 +30,27 @@ export function parseCalendarDate(dateOrTimestamp: string): Date {
   return parseISO(getCalendarDate(dateOrTimestamp));
 }
 
-/** Formats as "9 Jan 2027". */
-export function formatDate(dateOrTimestamp: string): string {
-  return format(parseCalendarDate(dateOrTimestamp), "d MMM yyyy");
+/** Reads the digits directly: date-fns takes too long on Hermes for thousands of dates. */
+function getDateParts(dateOrTimestamp: string): { day: number; monthName: string; year: number } {
+  const [year = NaN, month = NaN, day = NaN] = getCalendarDate(dateOrTimestamp)
+    .split("-")
+    .map(Number);
+  return { day, monthName: MONTH_NAMES[month - 1] ?? "", year };
 }
 
 /** Formats as "9 January 2027". */
 export function formatLongDate(dateOrTimestamp: string): string {
-  return format(parseCalendarDate(dateOrTimestamp), "d MMMM yyyy");
+  const { day, monthName, year } = getDateParts(dateOrTimestamp);
+  return `${day} ${monthName} ${year}`;
+}
+
+/** Formats as "9 Jan 2027". */
+export function formatDate(dateOrTimestamp: string): string {
+  const { day, monthName, year } = getDateParts(dateOrTimestamp);
+  return `${day} ${monthName.slice(0, 3)} ${year}`;
 }
 
 /** Formats as "9 Jan" in the year of `now`, and as "9 Jan 2026" in any other year. */
 export function formatShortDate(dateOrTimestamp: string, now: Date): string {
-  const date = parseCalendarDate(dateOrTimestamp);
-  return date.getFullYear() === now.getFullYear()
-    ? format(date, "d MMM")
-    : formatDate(dateOrTimestamp);
+  return formatDate(dateOrTimestamp).replace(` ${now.getFullYear()}`, "");
 }
