@@ -11,6 +11,11 @@ jest.mock("react-native-reanimated/mock", () => ({
 }));
 jest.mock("react-native-reanimated", () => jest.requireMock("react-native-reanimated/mock"));
 
+// Metro bundles the source. In the CommonJS build that Jest finds, Babel misses the worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
