@@ -21,7 +21,9 @@ type SwipeableRowProps = PropsWithChildren<{
 }>;
 
 /** Returns the props that offer `actions` to screen readers. Put them on the row's main control. */
-export function getAccessibilityActionProps(actions: readonly RowAction[]): AccessibilityProps {
+export function getAccessibilityActionProps(
+  actions: readonly Pick<RowAction, "label" | "onPress">[],
+): AccessibilityProps {
   return {
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>

@@ -2,12 +2,15 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 
 import { TabBar } from "@/components/navigation/TabBar";
+import { CollectionFilterProvider } from "@/contexts/collection-filter-context";
 
 export default function TabsLayout(): ReactNode {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={(props) => <TabBar {...props} />}
-    />
+    <CollectionFilterProvider>
+      <Tabs
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        tabBar={(props) => <TabBar {...props} />}
+      />
+    </CollectionFilterProvider>
   );
 }

@@ -1,0 +1,102 @@
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
+import { type RowAction, SwipeableRow } from "@/components/SwipeableRow";
+import { Touchable } from "@/components/Touchable";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { canLogDram } from "@/lib/domain/drams";
+import { getLatestValue } from "@/lib/domain/valuation";
+import { formatBottleSummary, formatStatusLabel } from "@/lib/format/bottle-text";
+import { formatFillPercent } from "@/lib/format/units";
+import type { Bottle } from "@/lib/schemas/bottle";
+import { createThemedStyles } from "@/styles/theme";
+import { SCREEN_PADDING, spacing } from "@/styles/tokens";
+
+import { getBottleControlProps, type SelectableBottleProps } from "./bottle-control";
+import { FillLine } from "./FillLine";
+import { SelectionMark } from "./SelectionMark";
+
+type BottleRowProps = SelectableBottleProps & { onLogDram: (bottle: Bottle) => void };
+
+function getSwipeActions({ bottle, isSelected, onLogDram }: BottleRowProps): RowAction[] {
+  if (isSelected !== undefined) return [];
+  const dramAction: RowAction = {
+    label: "Log dram",
+    icon: "glass-tulip",
+    tone: "primary",
+    onPress: () => onLogDram(bottle),
+  };
+  const editAction: RowAction = {
+    label: "Edit",
+    icon: "pencil-outline",
+    tone: "neutral",
+    onPress: () => router.navigate(`/bottles/${bottle.id}/edit`),
+  };
+  return canLogDram(bottle) ? [dramAction, editAction] : [editAction];
+}
+
+export const BottleRow = memo(function BottleRow(props: BottleRowProps): ReactNode {
+  const { bottle, isSelected } = props;
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const formatters = useFormatters();
+  const swipeActions = getSwipeActions(props);
+  const summary = formatBottleSummary(bottle, formatters);
+  const latestValue = getLatestValue(bottle);
+  const valueText = latestValue && formatters.formatMoney(latestValue);
+  const fillText = `${formatFillPercent(bottle.fillPercent)} full`;
+  const spokenParts = [bottle.name, summary, formatStatusLabel(bottle), fillText, valueText];
+
+  const value = valueText !== undefined && <AppText variant="bodyStrong">{valueText}</AppText>;
+  const details = (
+    <>
+      <AppText variant="secondary">{summary}</AppText>
+      {isStacked && value}
+      <FillLine bottle={bottle} />
+    </>
+  );
+
+  return (
+    <SwipeableRow recordId={bottle.id} actions={swipeActions}>
+      <View style={[styles.background, isSelected && styles.selected]}>
+        <Touchable
+          aria-label={spokenParts.filter(Boolean).join(", ")}
+          style={styles.row}
+          {...getBottleControlProps(props, swipeActions)}
+        >
+          <View style={styles.columns}>
+            <SelectionMark isSelected={isSelected} />
+            {!(isStacked && isSelected !== undefined) && <BottleThumbnail bottle={bottle} />}
+            <View style={styles.text}>
+              <View style={styles.titleLine}>
+                <AppText variant="heading" style={styles.text}>
+                  {bottle.name}
+                </AppText>
+                {!isStacked && value}
+              </View>
+              {!isStacked && details}
+            </View>
+          </View>
+          {isStacked && details}
+        </Touchable>
+      </View>
+    </SwipeableRow>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.surfaceVariant },
+  row: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 10 },
+  columns: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  titleLine: { flexDirection: "row", gap: spacing.sm },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,90 @@
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { ArchiveSheet } from "@/components/bottle/ArchiveSheet";
+import { usePrompts } from "@/contexts/prompt-context";
+import type { BottleSelection } from "@/hooks/use-bottle-selection";
+import { useSetting } from "@/hooks/use-catalog";
+import { useCommitChange } from "@/hooks/use-commit-change";
+import { useOpenReport } from "@/hooks/use-open-report";
+import { unarchiveBottles } from "@/lib/domain/archiving";
+import { deleteBottles } from "@/lib/domain/bottles";
+import { formatCount } from "@/lib/format/text";
+
+import { MoveSheet } from "./MoveSheet";
+import { type BulkAction, SelectionBar } from "./SelectionBar";
+
+/** A sheet keeps its own ids, because the selection ends while the sheet is still closing. */
+type OpenSheet = { kind: "move" | "archive"; bottleIds: readonly string[] };
+
+/** What can be done with the selected bottles. Each action is one commit. */
+export function BulkActions({ selection }: { selection: BottleSelection }): ReactNode {
+  const commitChange = useCommitChange();
+  const openReport = useOpenReport();
+  const defaultCurrency = useSetting("defaultCurrency");
+  const isFocused = useIsFocused();
+  const { requestConfirmation, showToast } = usePrompts();
+  const [openSheet, setOpenSheet] = useState<OpenSheet>();
+  const bottleIds = selection.selectedBottles.map(({ id }) => id);
+  const countText = formatCount(bottleIds.length, "bottle");
+
+  function completeAction(outcome: string): void {
+    selection.endSelection();
+    showToast({ message: `${countText} ${outcome}` });
+  }
+
+  async function unarchiveSelection(): Promise<void> {
+    if (await commitChange(unarchiveBottles(bottleIds))) completeAction("unarchived");
+  }
+
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${countText}?`,
+      message: "Photos, notes, drams and values are deleted too, for good. Archiving keeps them.",
+      confirmLabel: `Delete ${countText}`,
+      isDestructive: true,
+    });
+    if (isConfirmed && (await commitChange(deleteBottles(bottleIds)))) completeAction("deleted");
+  }
+
+  const actions: BulkAction[] = [
+    {
+      title: "Move",
+      icon: "map-marker-outline",
+      onPress: () => setOpenSheet({ kind: "move", bottleIds }),
+    },
+    selection.selectedBottles.some(({ archived }) => archived)
+      ? { title: "Unarchive", icon: "archive-arrow-up-outline", onPress: unarchiveSelection }
+      : {
+          title: "Archive",
+          icon: "archive-outline",
+          onPress: () => setOpenSheet({ kind: "archive", bottleIds }),
+        },
+    { title: "Report", icon: "file-document-outline", onPress: () => openReport(bottleIds) },
+    { title: "Delete", icon: "trash-can-outline", isDestructive: true, onPress: requestDeletion },
+  ];
+
+  return (
+    <>
+      {/* The bar takes over Android Back, so it unmounts while another screen is in front. */}
+      {selection.selectedIds && isFocused && (
+        <SelectionBar selection={selection} actions={actions} />
+      )}
+      {openSheet?.kind === "move" && (
+        <MoveSheet
+          bottleIds={openSheet.bottleIds}
+          onMoved={(location) => completeAction(`moved to ${location}`)}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+      {openSheet?.kind === "archive" && (
+        <ArchiveSheet
+          bottleIds={openSheet.bottleIds}
+          defaultCurrency={defaultCurrency}
+          onArchived={() => completeAction("archived")}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}
