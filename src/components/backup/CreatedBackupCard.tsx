@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { useBackup } from "@/contexts/backup-context";
+import { useServices } from "@/contexts/services-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useCatalog } from "@/hooks/use-catalog";
+import { formatBackupDate, isBackupCurrent, isBackupExported } from "@/lib/backup/backup-status";
+import type { CreatedBackup } from "@/lib/backup/create-backup";
+import { runCleanup } from "@/lib/database/media-cleanup-queue";
+import { formatByteCount } from "@/lib/format/bytes";
+import { formatCount, joinDetails } from "@/lib/format/text";
+
+import { StatusCard } from "./StatusCard";
+
+const TITLE = "Your backup is ready";
+
+export function CreatedBackupCard({ backup }: { backup: CreatedBackup }): ReactNode {
+  const { fileStore, getCurrentTime } = useServices();
+  const { startTransfer } = useBackup();
+  const isCurrent = useCatalog((catalog) => isBackupCurrent(backup, catalog));
+  const isExported = useCatalog((catalog) => isBackupExported(backup, catalog));
+  useAnnouncement(TITLE);
+
+  async function replaceBackup(): Promise<void> {
+    // Another app may still be reading an exported file, so that one is deleted at a later launch.
+    if (!isExported) await runCleanup(() => fileStore.deleteFile(backup.path));
+    startTransfer();
+  }
+
+  return (
+    <StatusCard
+      icon={isCurrent ? "archive-check-outline" : "archive-clock-outline"}
+      tone={isCurrent ? "success" : "primary"}
+      title={TITLE}
+      detail={joinDetails([
+        formatBackupDate(backup.createdAt, getCurrentTime()),
+        formatCount(backup.snapshot.bottles.length, "bottle"),
+        formatByteCount(backup.sizeBytes),
+      ])}
+      hint={isCurrent ? "Keep a copy away from this phone." : "Your latest changes aren't in it."}
+      action={{ label: "Back up again", onPress: () => void replaceBackup() }}
+    />
+  );
+}
