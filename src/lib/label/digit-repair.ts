@@ -1,0 +1,33 @@
+const DIGITS_BY_LETTER: Record<string, string> = {
+  o: "0",
+  i: "1",
+  l: "1",
+  z: "2",
+  s: "5",
+  t: "7",
+  b: "8",
+};
+
+/** Matches the characters that their context shows to be digits. */
+const NUMBER_CONTEXT_PATTERN = new RegExp(
+  [
+    /(?<=\d[.,]?)o+(?=\d|$| ?(?:°|proof))/, // "31O7"
+    /(?<=^| |aged)[\dilzb][\doilzsb]?(?= ?years)/, // "AGED I2 YEARS"
+    /(?<=^|aged ?)[il]\d$/, // "I8"
+    /(?<=\d[.,]?)[oisb](?=(?:[.,]\d)? ?%)/, // "4O%"
+    /(?<![a-z])[\dt][\dos]{1,3}(?= ?[cm]l)/, // "7OOml"
+  ]
+    .map(({ source }) => source)
+    .join("|"),
+  "g",
+);
+
+/** Repairs the letters and digits that a recognizer confuses. `text` must be lower case. */
+export function repairDigits(text: string): string {
+  return text
+    .replace(/(?<=\d[05o] ?[cm])[1i|!](?![a-df-z])/g, "l")
+    .replace(/(?<=(?<![\d.,])(?:35|50|70|75) ?)[cd](?=e?(?![a-z\d]))/g, "cl")
+    .replace(NUMBER_CONTEXT_PATTERN, (number) =>
+      Array.from(number, (character) => DIGITS_BY_LETTER[character] ?? character).join(""),
+    );
+}

@@ -1,0 +1,95 @@
+import { normalizeText } from "@/lib/format/text";
+
+import {
+  findApproximateRange,
+  type MatchRange,
+  MIN_UNIQUE_LENGTH,
+  splitKey,
+} from "./approximate-search";
+import type { Passage } from "./passages";
+import { isDistinctiveWord, isKnownWord, splitWords } from "./words";
+
+const CONFUSABLE_CHARACTERS: Record<string, string> = { 0: "o", 1: "i", l: "i", 5: "s", 8: "b" };
+
+/** `prefix` and `suffix` are the text of the passage around the phrase. */
+export type PhraseMatch<TPhrase> = {
+  phrase: TPhrase;
+  passage: Passage;
+  prefix: string;
+  suffix: string;
+  editCount: number;
+};
+
+function compactText(text: string): string {
+  return normalizeText(text).replace(/[^a-z\d]/g, "");
+}
+
+/** Keeps only letters and digits, and maps characters that look alike to one of them. */
+export function getMatchKey(text: string): string {
+  return compactText(text).replace(
+    /[01l58]/g,
+    (character) => CONFUSABLE_CHARACTERS[character] ?? character,
+  );
+}
+
+/** `start` and `end` index the match key of `text`, which has no spaces or punctuation. */
+function getSurroundingText(
+  text: string,
+  { start, end }: MatchRange,
+): { prefix: string; suffix: string } {
+  const offsets = Array.from(text.matchAll(/[a-z\d]/g), ({ index }) => index);
+  return { prefix: text.slice(0, offsets[start]), suffix: text.slice((offsets[end - 1] ?? 0) + 1) };
+}
+
+/** A match within one line of a pair repeats the match in that line's own passage. */
+function usesEveryLine({ passage, prefix, suffix }: PhraseMatch<unknown>): boolean {
+  const [firstLine, secondLine] = passage.lines;
+  if (!firstLine || !secondLine) return true;
+  return prefix.length < firstLine.text.length && suffix.length < secondLine.text.length;
+}
+
+/** Rejects "Dingle" in "single malt", and "Arran" in "warranty". */
+function isCredible({
+  phrase,
+  passage,
+  prefix,
+  suffix,
+  editCount,
+}: PhraseMatch<{ name: string }>): boolean {
+  const matchedText = passage.text.slice(prefix.length, passage.text.length - suffix.length);
+  const isLiteral = compactText(matchedText) === compactText(phrase.name);
+  if (!isLiteral && !splitWords(matchedText).some(isDistinctiveWord)) return false;
+  if (compactText(phrase.name).length - 2 * editCount >= MIN_UNIQUE_LENGTH) return true;
+  const joinedText = `${/[a-z]*$/.exec(prefix)} ${/^[a-z]*/.exec(suffix)}`;
+  return splitWords(joinedText).every((word) => word === "s" || isKnownWord(word));
+}
+
+/** Finds the names of `phrases` in `passages`, ignoring spaces and tolerating misreadings. */
+export function findPhrases<TPhrase extends { name: string }>(
+  phrases: readonly TPhrase[],
+  passages: readonly Passage[],
+): PhraseMatch<TPhrase>[] {
+  const keyedPassages = passages.map((passage) => ({
+    passage,
+    textKey: getMatchKey(passage.text),
+  }));
+  const labelKey = keyedPassages.map(({ textKey }) => textKey).join();
+  const matches: PhraseMatch<TPhrase>[] = [];
+
+  for (const phrase of phrases) {
+    const key = getMatchKey(phrase.name);
+    const segments = splitKey(key);
+    if (!segments.some((segment) => labelKey.includes(segment))) continue;
+    for (const { passage, textKey } of keyedPassages) {
+      const range = findApproximateRange(key, segments, textKey);
+      if (!range) continue;
+      matches.push({
+        phrase,
+        passage,
+        editCount: range.editCount,
+        ...getSurroundingText(passage.text, range),
+      });
+    }
+  }
+  return matches.filter(usesEveryLine).filter(isCredible);
+}

@@ -1,0 +1,95 @@
+import { parseLabelValues } from "./label-fixtures";
+
+describe("name", () => {
+  it.each([
+    ["CAOLILA|AGED 14 YEARS", "Caol Ila 14"],
+    ["LAGAVULIM|AGED 16 YEARS", "Lagavulin 16"],
+    ["8UNNAHA8HA1N", "Bunnahabhain"],
+    ["ENMORANGIE|10 years old", "Glenmorangie 10"],
+    ["BUFFALO|TRACE|BOURBON WHISKEY", "Buffalo Trace"],
+    ["TALISKER STORM|SINGLE MALT", "Talisker Storm"],
+    ["THE BALVENIE|DOUBLEWOOD|AGED 12 YEARS|Dufftown, Banffshire", "Balvenie 12 DoubleWood"],
+    ["GLEN ELGIN|2008|Aged 14 years", "Glen Elgin 2008 14 Year Old"],
+    ["KNOB CREEK|STRAIGHT RYE WHISKEY", "Knob Creek Rye"],
+    ["TOMATIN|PRIVATESELECTION", "Tomatin Private Selection"],
+    ["HERON POINT|SINGLE MALT WHISKY|AGED 5 YEARS", "Heron Point 5"],
+  ])("reads %s as %s", (text, expectedName) => {
+    expect(parseLabelValues(text).name).toBe(expectedName);
+  });
+
+  it.each(["SINGLEMALTSCOTCHWHISKY|70cl", "EXIT|Push bar to open", "no warranty is given"])(
+    "proposes nothing for %s",
+    (text) => {
+      expect(parseLabelValues(text).name).toBeUndefined();
+    },
+  );
+
+  it("starts with the distillery when the bottler has the largest text", () => {
+    const { name } = parseLabelValues(
+      ["CADENHEAD'S", 10, 10, 80, 12],
+      ["Distilled at Mortlach Distillery", 25, 50, 50, 2],
+      ["Aged 19 years", 35, 55, 30, 3],
+    );
+
+    expect(name).toBe("Mortlach 19 Cadenhead");
+  });
+
+  it("skips the category when it has the largest text", () => {
+    const { name } = parseLabelValues(
+      ["HERON POINT", 30, 10, 40, 6],
+      ["BOURBON", 10, 30, 80, 15],
+      ["45% ALC/VOL", 35, 80, 30, 3],
+    );
+
+    expect(name).toBe("Heron Point");
+  });
+
+  it("skips a signature", () => {
+    const { name } = parseLabelValues(
+      ["DEANSTON", 10, 10, 80, 10],
+      ["Moira Baird", 30, 70, 40, 6],
+      ["MASTER DISTILLER", 35, 77, 30, 2],
+      ["70cl", 10, 90, 8, 2],
+    );
+
+    expect(name).toBe("Deanston");
+  });
+});
+
+describe("distillery", () => {
+  it.each([
+    ["LAPHROAIG|Port Ellen, Isle of Islay", "Laphroaig"],
+    ["LEDAIG|Distilled at Tobermory Distillery", "Tobermory"],
+    ["OLD PULTENEY", "Pulteney"],
+    ["Bottled by Heron Point Distillery", "Heron Point"],
+  ])("reads %s as %s", (text, expectedDistillery) => {
+    expect(parseLabelValues(text).distillery).toBe(expectedDistillery);
+  });
+
+  it.each(["Distilled at a secret Speyside distillery", "EAGLE RARE", "SINGLE MALT"])(
+    "proposes nothing for %s",
+    (text) => {
+      expect(parseLabelValues(text).distillery).toBeUndefined();
+    },
+  );
+});
+
+it.each([
+  ["ISLAY SINGLE MALT", "Islay"],
+  ["MACALLAN|HIGHLAND SINGLE MALT", "Speyside"],
+  ["Malts from Islay and Speyside", undefined],
+])("reads the region of %s as %s", (text, expectedRegion) => {
+  expect(parseLabelValues(text).region).toBe(expectedRegion);
+});
+
+it.each([
+  ["SINGLE|MALT|Matured in bourbon casks", "single malt"],
+  ["BLENDED MALT SCOTCH WHISKY", "blended malt"],
+  ["Blended Scotch Whisky", "blend"],
+  ["KENTUCKYSTRAIGHTBOURBON", "bourbon"],
+  ["STRAIGHT RYE WHISKEY", "rye"],
+  ["SINGLE GRAIN", "grain"],
+  ["Finished in rye casks", undefined],
+])("reads the category of %s as %s", (text, expectedCategory) => {
+  expect(parseLabelValues(text).category).toBe(expectedCategory);
+});
