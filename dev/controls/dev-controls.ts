@@ -2,6 +2,7 @@ import { BILLING_CONTROLS } from "./billing-controls";
 import type { DevControl } from "./dev-control";
 import { LABEL_CONTROLS } from "./label-controls";
 import { PRIVACY_CONTROLS } from "./privacy-controls";
+import { REPORT_CONTROLS } from "./report-controls";
 import { SAMPLE_CONTROLS } from "./sample-controls";
 import { STORAGE_CONTROLS } from "./storage-controls";
 
@@ -11,5 +12,6 @@ export const DEV_CONTROLS: readonly DevControl[] = [
   ...BILLING_CONTROLS,
   ...LABEL_CONTROLS,
   ...PRIVACY_CONTROLS,
+  ...REPORT_CONTROLS,
   ...STORAGE_CONTROLS,
 ];

@@ -33,6 +33,7 @@ export function ListRow({
   isDisabled = false,
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && role === "switch";
   const chevron = !isLargeText && <Icon name="chevron-right" color="onSurfaceVariant" />;
   return (
     <Touchable
@@ -41,10 +42,10 @@ export function ListRow({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={[styles.row, isStacked && styles.stacked, isDisabled && styles.disabled]}
     >
       {icon && !isLargeText && <Icon name={icon} color={isDestructive ? "error" : "primary"} />}
-      <View style={styles.text}>
+      <View style={isStacked ? styles.stackedText : styles.text}>
         <AppText variant="bodyMedium" color={isDestructive ? "error" : "onSurface"}>
           {title}
         </AppText>
@@ -64,6 +65,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
   text: { flex: 1 },
+  stackedText: { alignSelf: "stretch" },
   disabled: { opacity: 0.5 },
 });
