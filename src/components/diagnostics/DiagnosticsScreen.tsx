@@ -9,6 +9,7 @@ import { StackScreen } from "@/components/navigation/StackScreen";
 import { usePrompts } from "@/contexts/prompt-context";
 import { useServices } from "@/contexts/services-context";
 import { useSetting } from "@/hooks/use-catalog";
+import { useLogEntries } from "@/hooks/use-log-entries";
 import { shareLog } from "@/lib/diagnostics/share-log";
 
 import { DiagnosticsRow } from "./DiagnosticsRow";
@@ -32,7 +33,7 @@ export function DiagnosticsScreen(): ReactNode {
   const services = useServices();
   const { showToast } = usePrompts();
   const isEnabled = useSetting("diagnosticsEnabled");
-  const entries = isEnabled ? services.monitor.getEntries() : [];
+  const entries = useLogEntries();
   const footnote = services.monitor.hasEndpoint ? SENT_LOG_FOOTNOTE : LOCAL_LOG_FOOTNOTE;
   const sharing = useMutation({
     mutationFn: () => shareLog(services),

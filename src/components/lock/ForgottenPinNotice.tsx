@@ -26,7 +26,7 @@ export function ForgottenPinNotice({ onResetAllowed, onBack }: ForgottenPinNotic
       title="Forgot your PIN?"
       message={
         labels
-          ? `Confirm it's you with ${labels.name}, then choose a new PIN. Your collection stays as it is.`
+          ? "Confirm it's you, then choose a new PIN. Your collection stays as it is."
           : "Dunnage has no account, so nobody can reset it for you. The only way back in is to clear the app's data and restore a backup."
       }
     >

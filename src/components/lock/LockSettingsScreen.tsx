@@ -14,7 +14,7 @@ import { useOwnerAuthentication } from "@/hooks/use-owner-authentication";
 import { updateSettings } from "@/lib/domain/settings";
 
 import { BIOMETRIC_LABELS } from "./biometric-labels";
-import { BiometricsRow } from "./BiometricsRow";
+import { BiometricsSection } from "./BiometricsSection";
 import { LockSummary } from "./LockSummary";
 import { type LockChange, PinOverlay } from "./PinOverlay";
 
@@ -76,11 +76,11 @@ export function LockSettingsScreen(): ReactNode {
       }
     >
       <LockSummary isEnabled={isLockEnabled} />
+      {isLockEnabled && biometricStatus && (
+        <BiometricsSection status={biometricStatus} onChange={setBiometricsEnabled} />
+      )}
       {isLockEnabled ? (
         <ListSection>
-          {biometricStatus && (
-            <BiometricsRow status={biometricStatus} onChange={setBiometricsEnabled} />
-          )}
           <ListRow
             icon="form-textbox-password"
             title="Change PIN"

@@ -32,7 +32,7 @@ export function LockSummary({ isEnabled }: { isEnabled: boolean }): ReactNode {
           size={72}
         />
         <AppText variant="title" role="heading" isCentered>
-          {isEnabled ? "The lock is on" : "For your eyes only"}
+          {isEnabled ? "The lock is on" : "Lock your collection"}
         </AppText>
       </View>
       {LOCK_FACTS.map(({ icon, text }) => (

@@ -15,12 +15,12 @@ import { PinDots } from "./PinDots";
 import { type ExtraKey, PinKeypad } from "./PinKeypad";
 
 /** A shorter window has room for neither the seal nor full-size keys. */
-const MIN_FULL_LAYOUT_HEIGHT = 780;
+const MIN_FULL_LAYOUT_HEIGHT = 800;
 
 type PinPromptProps = PropsWithChildren<{
   title: string;
   hint?: string;
-  /** Replaces `hint` until the next digit is entered. */
+  /** Replaces `hint`. It stays during the next entry, so that the keys do not move. */
   errorMessage?: string;
   /** Submits at this length. Without it, a Continue button submits any valid length. */
   pinLength?: number;
@@ -45,9 +45,8 @@ export function PinPrompt({
   const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const [pin, setPin] = useState("");
   const [rejectionCount, setRejectionCount] = useState(0);
-  const visibleError = pin === "" ? errorMessage : undefined;
   useAnnouncement(title);
-  useAnnouncement(visibleError);
+  useAnnouncement(pin === "" ? errorMessage : undefined);
 
   async function submitPin(enteredPin: string): Promise<void> {
     const isAccepted = await onSubmit(enteredPin);
@@ -78,8 +77,8 @@ export function PinPrompt({
         />
       </View>
       <View style={styles.message}>
-        <AppText variant="secondary" color={visibleError ? "error" : undefined} isCentered>
-          {visibleError ?? hint}
+        <AppText variant="secondary" color={errorMessage ? "error" : undefined} isCentered>
+          {errorMessage ?? hint}
         </AppText>
       </View>
       <PinKeypad

@@ -19,7 +19,7 @@ export function ResetInstructions(): ReactNode {
     <Card>
       {RESET_STEPS.map((step, index) => (
         <View key={step} accessible style={styles.step}>
-          <AppText variant="heading" color="primary">
+          <AppText variant="heading" color="primary" style={styles.stepNumber}>
             {index + 1}
           </AppText>
           <AppText style={styles.stepText}>{step}</AppText>
@@ -34,5 +34,6 @@ export function ResetInstructions(): ReactNode {
 
 const styles = StyleSheet.create({
   step: { flexDirection: "row", gap: spacing.md },
+  stepNumber: { minWidth: spacing.md },
   stepText: { flexShrink: 1 },
 });

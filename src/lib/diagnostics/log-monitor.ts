@@ -1,7 +1,7 @@
 import type { DiagnosticEvent, LogEntry } from "@/lib/schemas/diagnostics";
 import type { Monitor } from "@/lib/services/monitor";
 
-import { limitEntries, type LogFile, readLog, writeLog } from "./stored-log";
+import { limitEntries, type LogFile, readLog, type StoredLog, writeLog } from "./stored-log";
 
 export type LogMonitorOptions = Pick<LogEntry, "appVersion" | "platform"> & {
   logFile: LogFile;
@@ -15,6 +15,7 @@ export class LogMonitor implements Monitor {
   readonly hasEndpoint: boolean;
 
   private readonly options: LogMonitorOptions;
+  private readonly listeners = new Set<() => void>();
   /** Undefined until the settings have loaded. */
   private isEnabled?: boolean;
   /** The entries from before the settings loaded, newest first. */
@@ -41,12 +42,22 @@ export class LogMonitor implements Monitor {
       this.sendUnsentCrash();
       for (const entry of pendingEntries.toReversed()) this.addEntry(entry);
     } else {
-      writeLog(this.options.logFile, null);
+      this.replaceLog(null);
     }
   }
 
   getEntries(): readonly LogEntry[] {
     return readLog(this.options.logFile).entries;
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private replaceLog(log: StoredLog | null): void {
+    writeLog(this.options.logFile, log);
+    for (const listener of this.listeners) listener();
   }
 
   private addEntry(entry: LogEntry): void {
@@ -55,13 +66,13 @@ export class LogMonitor implements Monitor {
     // A request that starts during a crash may never finish.
     if (entry.event.type === "crash" && this.hasEndpoint) log.unsentCrash = entry;
     else this.sendEntry(entry);
-    writeLog(this.options.logFile, log);
+    this.replaceLog(log);
   }
 
   private sendUnsentCrash(): void {
     const { entries, unsentCrash } = readLog(this.options.logFile);
     if (!unsentCrash) return;
-    writeLog(this.options.logFile, { entries });
+    this.replaceLog({ entries });
     this.sendEntry(unsentCrash);
   }
 

@@ -20,7 +20,7 @@ const storedLogSchema = z.object({
   /** A crash that the next launch sends. */
   unsentCrash: logEntrySchema.optional(),
 });
-type StoredLog = z.infer<typeof storedLogSchema>;
+export type StoredLog = z.infer<typeof storedLogSchema>;
 
 /** A missing or damaged file is an empty log. */
 export function readLog(logFile: LogFile): StoredLog {

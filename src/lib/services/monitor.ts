@@ -10,4 +10,6 @@ export type Monitor = {
   setEnabled(isEnabled: boolean): void;
   /** Returns the log, newest first. */
   getEntries(): readonly LogEntry[];
+  /** Calls `listener` after each change to the log. Returns a function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
 };
