@@ -14,17 +14,20 @@ export function addJournalEntry(bottleId: string, input: JournalEntryInput): Cat
   }));
 }
 
+/** An undone dram removes its entry, even from under an open editor. The edit is then a new entry. */
 export function editJournalEntry(
   bottleId: string,
   entryId: string,
   input: JournalEntryInput,
 ): CatalogChange {
-  return updateBottles([bottleId], (bottle, { now }) => ({
-    ...bottle,
-    journalEntries: bottle.journalEntries.map((entry) =>
-      entry.id === entryId ? { ...entry, ...input, editedAt: toTimestamp(now) } : entry,
-    ),
-  }));
+  return updateBottles([bottleId], (bottle, { now }) => {
+    const storedEntry = bottle.journalEntries.find(({ id }) => id === entryId);
+    const editedEntry = { ...storedEntry, ...input, id: entryId, editedAt: toTimestamp(now) };
+    const journalEntries = storedEntry
+      ? bottle.journalEntries.map((entry) => (entry === storedEntry ? editedEntry : entry))
+      : [...bottle.journalEntries, editedEntry];
+    return { ...bottle, journalEntries };
+  });
 }
 
 export function deleteJournalEntry(bottleId: string, entryId: string): CatalogChange {

@@ -1,0 +1,97 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/AppText";
+import { ChoiceChip } from "@/components/ChoiceChip";
+import { ScreenContainer } from "@/components/navigation/ScreenContainer";
+import { TitleBar } from "@/components/navigation/TitleBar";
+import { SearchInput } from "@/components/SearchInput";
+import { useBottles } from "@/hooks/use-catalog";
+import { useSearch } from "@/hooks/use-search";
+import {
+  buildTimeline,
+  filterTimeline,
+  getTimelineSearchText,
+  TIMELINE_FILTERS,
+  type TimelineFilter,
+} from "@/lib/domain/journal-timeline";
+import { capitalizeText, formatCount } from "@/lib/format/text";
+import { SCREEN_PADDING, spacing } from "@/styles/tokens";
+
+import { EmptyJournalScreen, NoJournalMatches } from "./JournalEmptyStates";
+import { TimelineRow } from "./TimelineRow";
+
+/** The notes and drams of all bottles. */
+export function JournalScreen(): ReactNode {
+  const [query, setQuery] = useState("");
+  const [filter, setFilter] = useState<TimelineFilter>("all");
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+
+  // Deferred, so that a keystroke, or a save on a screen above this one, is drawn first.
+  const bottles = useDeferredValue(useBottles());
+  const appliedQuery = useDeferredValue(query);
+  const timeline = useMemo(() => buildTimeline(bottles), [bottles]);
+  const matches = useSearch(timeline, appliedQuery, getTimelineSearchText);
+  const records = useMemo(() => filterTimeline(matches, filter), [matches, filter]);
+
+  function showAllRecords(): void {
+    setQuery("");
+    setFilter("all");
+  }
+
+  if (timeline.length === 0) return <EmptyJournalScreen />;
+  return (
+    <ScreenContainer>
+      <TitleBar title="Journal" />
+      <FlashList
+        data={records}
+        keyExtractor={({ id }) => id}
+        getItemType={({ entry }) => (entry ? "note" : "dram")}
+        renderItem={({ item, index }) => (
+          <TimelineRow record={item} previousDate={records[index - 1]?.date} />
+        )}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SearchInput label="Search notes and bottles" value={query} onChange={setQuery} />
+            <View style={styles.filters}>
+              {TIMELINE_FILTERS.map((choice) => (
+                <ChoiceChip
+                  key={choice}
+                  role="radio"
+                  label={capitalizeText(choice)}
+                  isSelected={choice === filter}
+                  onPress={() => setFilter(choice)}
+                />
+              ))}
+
+              <AppText variant="secondary" style={styles.count}>
+                {query === appliedQuery
+                  ? formatCount(records.length, "entry", "entries")
+                  : "Searching…"}
+              </AppText>
+            </View>
+            {records.length === 0 && <NoJournalMatches onReset={showAllRecords} />}
+          </View>
+        }
+      />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING },
+  filters: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  count: { marginLeft: "auto" },
+});
