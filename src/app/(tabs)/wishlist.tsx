@@ -1,8 +1,1 @@
-import type { ReactNode } from "react";
-
-import { TabScreen } from "@/components/navigation/TabScreen";
-
-// TODO: implement.
-export default function WishlistRoute(): ReactNode {
-  return <TabScreen title="Wishlist" />;
-}
+export { WishlistScreen as default } from "@/components/wishlist/WishlistScreen";

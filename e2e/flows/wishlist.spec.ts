@@ -1,0 +1,14 @@
+import { expect } from "@playwright/test";
+
+import { test } from "../support/fixtures";
+import { getButton, swipeFrom } from "../support/interactions";
+
+test("deletes a wish by swiping its card", async ({ page }) => {
+  await page.goto("/wishlist?query=stagg&sample=12");
+
+  await swipeFrom(getButton(page, /^George T. Stagg/), { deltaX: -170 });
+  await page.getByText("Delete", { exact: true }).tap();
+  await getButton(page, "Delete").click();
+
+  await expect(page.getByText("Not on your hunt list")).toBeVisible();
+});

@@ -1,0 +1,11 @@
+import type { Confirmation } from "@/contexts/prompt-context";
+import type { WishItem } from "@/lib/schemas/wish-item";
+
+export function getDeletionConfirmation({ name }: WishItem): Confirmation {
+  return {
+    title: "Delete this wish?",
+    message: `${name} will be taken off your hunt list.`,
+    confirmLabel: "Delete",
+    isDestructive: true,
+  };
+}
