@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/ActionButton";
 import { useCommitChange } from "@/hooks/use-commit-change";
-import { useUnarchiveBottle } from "@/hooks/use-unarchive-bottle";
+import { useUnarchiveBottles } from "@/hooks/use-unarchive-bottles";
 import { finishBottle } from "@/lib/domain/bottles";
 import { canLogDram } from "@/lib/domain/drams";
 import type { Bottle } from "@/lib/schemas/bottle";
@@ -13,13 +13,15 @@ type BottleMainActionProps = { bottle: Bottle; onLogDram: () => void };
 /** The next step for the bottle: pour, finish, or bring it back. */
 export function BottleMainAction({ bottle, onLogDram }: BottleMainActionProps): ReactNode {
   const commitChange = useCommitChange();
-  const unarchiveBottle = useUnarchiveBottle(bottle);
+  const requestUnarchive = useUnarchiveBottles();
 
   if (canLogDram(bottle)) {
     return <ActionButton label="Log dram" icon="glass-tulip" onPress={onLogDram} />;
   }
   if (bottle.archived) {
-    return <ActionButton variant="tonal" label="Unarchive" onPress={unarchiveBottle} />;
+    return (
+      <ActionButton variant="tonal" label="Unarchive" onPress={() => requestUnarchive([bottle])} />
+    );
   }
   if (bottle.status === "finished") {
     return (

@@ -7,7 +7,7 @@ import { type MenuItem, MenuSheet } from "@/components/overlay/MenuSheet";
 import { usePrompts } from "@/contexts/prompt-context";
 import { useSetting } from "@/hooks/use-catalog";
 import { useCommitChange } from "@/hooks/use-commit-change";
-import { useUnarchiveBottle } from "@/hooks/use-unarchive-bottle";
+import { useUnarchiveBottles } from "@/hooks/use-unarchive-bottles";
 import { deleteBottles } from "@/lib/domain/bottles";
 import { getBottleCurrency } from "@/lib/domain/valuation";
 import type { Bottle } from "@/lib/schemas/bottle";
@@ -16,7 +16,7 @@ import { ArchiveSheet } from "./ArchiveSheet";
 
 export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
   const commitChange = useCommitChange();
-  const unarchiveBottle = useUnarchiveBottle(bottle);
+  const requestUnarchive = useUnarchiveBottles();
   const defaultCurrency = useSetting("defaultCurrency");
   const { requestConfirmation, showToast } = usePrompts();
   const [openSheet, setOpenSheet] = useState<"menu" | "archive">();
@@ -43,7 +43,7 @@ export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
       ? {
           title: "Unarchive",
           icon: "archive-arrow-up-outline",
-          onPress: unarchiveBottle,
+          onPress: () => requestUnarchive([bottle]),
         }
       : { title: "Archive", icon: "archive-outline", onPress: () => setOpenSheet("archive") },
     { title: "Delete", icon: "trash-can-outline", isDestructive: true, onPress: requestDeletion },

@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
