@@ -4,8 +4,8 @@ const SPACE_GROUP_SEPARATOR = /(?<=\d)[\s'’](?=\d{3}(?!\d))/g;
 const AMBIGUOUS_NUMBER = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 /** Groups of two digits allow for Indian grouping, as in 1,25,000. */
 const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
-  ".": /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
-  ",": /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
+  ".": /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?([eE][+-]?\d{1,3})?$/,
+  ",": /^[+-]?(?=,?\d)(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?([eE][+-]?\d{1,3})?$/,
 };
 
 function normalizeNumberText(text: string): string {
@@ -20,6 +20,8 @@ export function isAmbiguousDecimal(text: string): boolean {
 /** Returns the decimal mark that `text` proves, or undefined if it is valid under both or neither. */
 export function detectDecimalMark(text: string): DecimalMark | undefined {
   const numberText = normalizeNumberText(text);
+  // A number with an exponent, as in 1.089E+03, is never grouped.
+  if (/^[+-]?\d[.,]\d{3}[eE]/.test(numberText)) return numberText.includes(",") ? "," : ".";
   const fitsPoint = NUMBER_PATTERNS["."].test(numberText);
   const fitsComma = NUMBER_PATTERNS[","].test(numberText);
   if (fitsPoint === fitsComma) return undefined;
@@ -35,12 +37,20 @@ export function parseDecimal(text: string, defaultMark: DecimalMark): number | n
   const numberText = normalizeNumberText(text);
   if (!NUMBER_PATTERNS[decimalMark].test(numberText)) return null;
   const groupSeparator = decimalMark === "." ? "," : ".";
-  return Number(numberText.replaceAll(groupSeparator, "").replace(",", "."));
+  const value = Number(numberText.replaceAll(groupSeparator, "").replace(",", "."));
+  return Number.isFinite(value) ? value : null;
 }
 
 /** Formats `value` for a text field, so that parseDecimal reads the same value back. */
 export function formatDecimal(value: number, decimalMark: DecimalMark): string {
   return String(roundToDigits(value, 6)).replace(".", decimalMark);
+}
+
+/** Formats every digit of `value`, so that parseDecimal reads it back under either default mark. */
+export function formatExactDecimal(value: number, decimalMark: DecimalMark): string {
+  if (Number.isInteger(value)) return String(value);
+  const text = String(value).replace(".", decimalMark);
+  return AMBIGUOUS_NUMBER.test(text) ? `${text}0` : text;
 }
 
 export function roundToDigits(value: number, fractionDigits: number): number {

@@ -6,7 +6,8 @@ import { ML_PER_US_FLUID_OUNCE, PROOF_PER_ABV } from "./units";
 export type Quantity = { value: number; unit: string };
 export type SizeUnit = "ml" | "cl" | "l" | "oz";
 
-const QUANTITY_PATTERN = /^([^\d.,+−-]*)([+−-]?[.,]?\d(?:[\d.,\s'’]*\d)?[.,]?)(\D*)$/;
+const QUANTITY_PATTERN =
+  /^([^\d.,+−-]*)([+−-]?[.,]?\d(?:[\d.,\s'’]*\d)?[.,]?(?:[eE][+-]?\d+)?)(\D*)$/;
 
 const SIZE_UNITS: readonly { pattern: RegExp; factorMl: number }[] = [
   { pattern: /^(ml|millilit(er|re)s?)$/, factorMl: 1 },

@@ -1,0 +1,81 @@
+import { formatDate } from "@/lib/format/dates";
+import type { Formatters } from "@/lib/format/formatters";
+import { capitalizeText, formatCount } from "@/lib/format/text";
+import { formatFillPercent } from "@/lib/format/units";
+
+import { getValueText, readCell } from "./cells/read-cell";
+import type { ImportPreview } from "./import-preview";
+import { formatExcerpt } from "./import-text";
+import type { MappedColumn } from "./mapping/columns";
+import { isAmountField, isDateField, isNameField } from "./mapping/import-fields";
+import type { ImportRow } from "./rows/import-row";
+import { toMoney } from "./rows/row-money";
+import { getColumnCell } from "./rows/row-reader";
+import { getCellText } from "./sheet";
+
+export type ColumnSample = { text: string; isError: boolean };
+
+type SampleOptions = { formatters: Formatters; assumedCurrency: string };
+
+/** Returns undefined for a value that is shown as it was written. */
+function formatValue(
+  value: unknown,
+  { field }: MappedColumn,
+  row: ImportRow,
+  { formatters, assumedCurrency }: SampleOptions,
+): string | undefined {
+  if (value === undefined) return "none";
+  if (isNameField(field)) return formatExcerpt(row.details.name);
+  if (isDateField(field)) return formatDate(String(value));
+  if (isAmountField(field)) {
+    const amount = row.amounts[field];
+    return amount && formatters.formatMoney(toMoney(amount, assumedCurrency));
+  }
+  switch (field) {
+    case "age":
+      return formatCount(Number(value), "year");
+    case "strengthAbv":
+      return formatters.formatStrength(Number(value));
+    case "sizeMl":
+      return formatters.formatVolume(Number(value));
+    case "fillPercent":
+      return formatFillPercent(Number(value));
+    case "quantity":
+      return formatCount(row.quantity, value === 0 ? `${row.details.status} bottle` : "bottle");
+    case "rating":
+      return `${value}/100`;
+    case "status":
+      return capitalizeText(row.details.archiveReason ?? row.details.status);
+    case "category":
+    case "archiveReason":
+    case "vintageYear":
+    case "bottlingYear":
+      return capitalizeText(String(value));
+    default:
+      return undefined;
+  }
+}
+
+/** Describes the first value of a column as it will be read, such as "70cl → 700 ml". */
+export function getColumnSample(
+  { mapping: { table }, columns, rows, today }: ImportPreview,
+  columnIndex: number,
+  options: SampleOptions,
+): ColumnSample {
+  const tableRow = table.rows.find(
+    ({ cells }) => cells[columnIndex] && getValueText(cells[columnIndex]),
+  );
+  if (!tableRow) return { text: "Empty", isError: false };
+
+  const cellText = formatExcerpt(getCellText(tableRow.cells[columnIndex]));
+  const column = columns.find(({ index }) => index === columnIndex);
+  const row = column && rows.find(({ rowNumber }) => rowNumber === tableRow.rowNumber);
+  if (!column || !row) return { text: cellText, isError: false };
+
+  const result = readCell(getColumnCell(tableRow, column, columns), { ...column, today });
+  if ("reason" in result) {
+    return { text: `${cellText} → ${result.reason}`, isError: column.field !== "category" };
+  }
+  const valueText = formatValue(result.value, column, row, options) ?? cellText;
+  return { text: valueText === cellText ? cellText : `${cellText} → ${valueText}`, isError: false };
+}

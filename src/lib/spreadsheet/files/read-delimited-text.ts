@@ -1,0 +1,73 @@
+import Papa from "papaparse";
+
+import { UserFacingError } from "@/lib/domain/errors";
+
+import { countKnownHeaders } from "../mapping/header-matching";
+import { findBest } from "../ranking";
+import { assertWithinSheetLimits, createLimitError, PARSED_ROW_COUNT } from "./file-limits";
+import { createFileError } from "./file-errors";
+
+/** On a tie the first wins. The comma is last, because it is also a decimal mark. */
+const DELIMITERS = ["\t", ";", "|", ","];
+const SAMPLE_LENGTH = 16_384;
+const SAMPLE_ROW_COUNT = 30;
+const MAX_CONTROL_CHARACTER_RATIO = 0.05;
+
+const SEPARATOR_DIRECTIVE = /^"?sep=([\t;|,])"?[\t;|,]*(?=\n)/i;
+const OTHER_TEXT_FORMAT = /^\s*(%PDF|<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
+const CONTROL_CHARACTERS = /[^\P{Cc}\t\n\r]/gu;
+
+function isDelimitedText(sample: string): boolean {
+  const controlCharacterCount = sample.match(CONTROL_CHARACTERS)?.length ?? 0;
+  const isBinary = controlCharacterCount > sample.length * MAX_CONTROL_CHARACTER_RATIO;
+  return !isBinary && !OTHER_TEXT_FORMAT.test(sample);
+}
+
+/** `newline` is always passed, because papaparse takes seconds to guess it on Hermes. */
+function parseRows(text: string, delimiter: string, rowCount: number): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: rowCount });
+}
+
+/** papaparse's own guess fails on title rows and decimal commas, so known headers decide first. */
+function detectDelimiter(sample: string): string {
+  const delimiter = findBest(DELIMITERS, (candidate) => {
+    const rows = parseRows(sample, candidate, SAMPLE_ROW_COUNT).data.filter((row) => row.join(""));
+    const splitRowCount = rows.filter((cells) => cells.length > 1).length;
+    const headerCount = Math.max(1, ...rows.map(countKnownHeaders));
+    return [headerCount, splitRowCount * 2 >= rows.length ? splitRowCount : 0];
+  });
+  return delimiter ?? ",";
+}
+
+/** Turns `a, "b"` into `a,"b"`. Each quoted cell is matched whole, so its content is untouched. */
+function trimBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} "`)) return text;
+  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
+}
+
+/** Splits CSV or TSV text into rows of cells. */
+export function readDelimitedText(fileText: string): string[][] {
+  if (!isDelimitedText(fileText.slice(0, SAMPLE_LENGTH))) throw createFileError("unsupported");
+
+  const normalizedText = fileText.replace(/\r(\r?\n)?/g, "\n");
+  const text = normalizedText.replace(SEPARATOR_DIRECTIVE, "");
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const declaredDelimiter = SEPARATOR_DIRECTIVE.exec(normalizedText)?.[1];
+  const delimiter = declaredDelimiter ?? detectDelimiter(sample);
+  assertWithinSheetLimits(parseRows(sample, delimiter, SAMPLE_ROW_COUNT).data);
+
+  // Excel does not count the directive's line as a row.
+  const rowsText = trimBeforeQuotes(declaredDelimiter ? text.slice(1) : text, delimiter);
+  const { data: rows, errors, meta } = parseRows(rowsText, delimiter, PARSED_ROW_COUNT);
+  if (meta.truncated && /[^\s,;|"]/.test(rowsText.slice(meta.cursor))) {
+    throw createLimitError("rowCount");
+  }
+  if (errors[0]) {
+    const rowNumber = (errors[0].row ?? 0) + 1;
+    throw new UserFacingError(
+      `papaparse reported ${errors[0].code} in row ${rowNumber}`,
+      `Row ${rowNumber} has a stray quotation mark ("), so the rows after it can't be told apart. Remove it and try again.`,
+    );
+  }
+  return rows;
+}

@@ -1,0 +1,88 @@
+import { type CellObject, read, SSF, type WorkSheet } from "xlsx";
+
+import { formatExactDecimal } from "@/lib/format/decimal";
+
+import { convertSerialDate } from "../cells/date-parsing";
+import { findCurrencyText } from "../cells/money-parsing";
+import type { Cell, Sheet } from "../sheet";
+import { assertWithinSheetLimits, PARSED_ROW_COUNT } from "./file-limits";
+
+/** The days between the epochs of the 1900 and 1904 date systems. */
+const DATE_1904_OFFSET = 1462;
+/** Spreadsheet programs show 15 significant digits, which hides floating-point residue. */
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+type NumberFormat = { isDate: boolean; isZeroPadded: boolean; unit: string };
+
+function parseNumberFormat(formatCode: string): NumberFormat {
+  // In "[$€-407]" the dollar sign is syntax, and "_€" only reserves the width of the symbol.
+  const literals = formatCode.replace(/\[\$([^\]-]*)[^\]]*\]|_./g, " $1 ").replace(/["\\]/g, "");
+  const currencyText = findCurrencyText(literals);
+  const currencyUnit = currencyText ? ` ${currencyText}` : "";
+  return {
+    isDate: SSF.is_date(formatCode),
+    isZeroPadded: /^0+(\.0+)?$/.test(formatCode),
+    unit: literals.includes("%") ? "%" : currencyUnit,
+  };
+}
+
+function createCellConverter(isDate1904: boolean): (cell: CellObject | undefined) => Cell {
+  const formatCache = new Map<string, NumberFormat>();
+  return (cell) => {
+    if (cell?.t === "e") return cell.w ?? "#ERROR!";
+    if (typeof cell?.v !== "number") return String(cell?.v ?? "");
+
+    const formatCode = String(cell.z ?? "General");
+    const format = formatCache.get(formatCode) ?? parseNumberFormat(formatCode);
+    formatCache.set(formatCode, format);
+    const date = format.isDate && convertSerialDate(cell.v + (isDate1904 ? DATE_1904_OFFSET : 0));
+    if (date) return date;
+
+    // A percent cell holds 0.46 for 46%, unless the format was applied after 46 was typed.
+    const scaledValue = format.unit === "%" && cell.v <= 1 ? cell.v * 100 : cell.v;
+    const value = Number(scaledValue.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+    return {
+      displayText: format.isZeroPadded ? SSF.format(formatCode, value) : `${value}${format.unit}`,
+      valueText: formatExactDecimal(value, ".") + format.unit,
+    };
+  };
+}
+
+/** Repeats text that is merged downwards, such as one distillery beside several bottles. */
+function fillMergedCells(rows: Cell[][], worksheet: WorkSheet): void {
+  for (const { s: start, e: end } of worksheet["!merges"] ?? []) {
+    const cell = rows[start.r]?.[start.c];
+    if (typeof cell !== "string" || start.c !== end.c) continue;
+    for (const cells of rows.slice(start.r + 1, end.r + 1)) {
+      if (cells.length > 0) cells[start.c] = cell;
+    }
+  }
+}
+
+/** Returns the visible sheets of an xlsx, xls or ods file. */
+export function readWorkbook(bytes: Uint8Array): Sheet[] {
+  const { SheetNames, Sheets, Workbook } = read(bytes, {
+    type: "array",
+    dense: true,
+    sheetRows: PARSED_ROW_COUNT,
+    cellNF: true,
+    cellText: false,
+    cellHTML: false,
+    cellFormula: false,
+  });
+  const convertCell = createCellConverter(Workbook?.WBProps?.date1904 ?? false);
+
+  return SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden).map((name) => {
+    const worksheet = Sheets[name];
+    if (!worksheet) throw new Error("a worksheet that the workbook lists could not be parsed");
+    const sparseRows: (CellObject[] | undefined)[] = worksheet["!data"] ?? [];
+    const rows = Array.from(sparseRows, (sparseCells = []) => {
+      const cells = Array.from(sparseCells, convertCell);
+      // Checked per row, because one far cell in each row would allocate gigabytes.
+      assertWithinSheetLimits([cells]);
+      return cells;
+    });
+    fillMergedCells(rows, worksheet);
+    return { name, rows };
+  });
+}

@@ -1,0 +1,116 @@
+import { findBest, isTypical } from "../ranking";
+import { fitsField, guessField, sampleColumn } from "./field-fit";
+import { COMMUNITY_HEADERS } from "./header-aliases";
+import { getNamePosition, type HeaderMatch, matchHeader, normalizeHeader } from "./header-matching";
+import {
+  type ImportField,
+  isMultiColumnField,
+  isParsedField,
+  type MappedField,
+} from "./import-fields";
+import type { Table } from "./table";
+
+type Candidate = { header: string; samples: string[]; match?: HeaderMatch; field: ImportField };
+
+/** The currency field of a plain "Currency" column, by the field of the column before it. */
+const ADJACENT_CURRENCY_FIELDS: Partial<Record<ImportField, MappedField>> = {
+  value: "valueCurrency",
+  salePrice: "saleCurrency",
+};
+
+function matchColumns(table: Table): Candidate[] {
+  const headerKeys = table.headers.map(normalizeHeader);
+  const ignoredKeys = headerKeys.flatMap((key) => COMMUNITY_HEADERS.get(key) ?? []);
+  const matches = table.headers.map((header) =>
+    ignoredKeys.includes(normalizeHeader(header)) ? undefined : matchHeader(header),
+  );
+  const hasTastingColumns = matches.some((match) => /^(nose|palate)$/.test(match?.fields[0] ?? ""));
+
+  return table.headers.map((header, index) => {
+    const match = matches[index];
+    const samples = sampleColumn(table, index);
+    // Without a nose or palate beside it, "Finish" is the cask finish.
+    const fields =
+      match?.alias === "finish" && !hasTastingColumns ? ["caskType" as const] : match?.fields;
+    const field = fields?.find((candidate) => fitsField(samples, candidate)) ?? fields?.[0];
+    const isOtherUnit = field === "strengthUnit" && !fitsField(samples, field);
+    return { header, samples, match, field: field && !isOtherUnit ? field : "skip" };
+  });
+}
+
+function chooseColumn(candidates: readonly Candidate[], field: MappedField): Candidate | undefined {
+  return findBest(candidates, ({ samples, match }) => [
+    Number(fitsField(samples, field)),
+    -(match?.rank ?? 0),
+  ]);
+}
+
+function pairCurrencyColumns(columns: Candidate[]): void {
+  if (columns.filter(({ field }) => field === "currency").length < 2) return;
+  columns.forEach((column, index) => {
+    const adjacentField = ADJACENT_CURRENCY_FIELDS[columns[index - 1]?.field ?? "skip"];
+    if (column.field === "currency" && adjacentField) column.field = adjacentField;
+  });
+}
+
+/** Leaves each single-column field on its best column. Text from the others goes to the notes. */
+function resolveConflicts(columns: Candidate[]): void {
+  for (const field of new Set(columns.map((column) => column.field))) {
+    if (isMultiColumnField(field)) continue;
+    const rivals = columns.filter((column) => column.field === field);
+    const chosenColumn = chooseColumn(rivals, field);
+    for (const column of rivals) {
+      if (column !== chosenColumn) column.field = isParsedField(field) ? "skip" : "notes";
+    }
+  }
+}
+
+/** Returns the first unmapped text column with the most different values. */
+function guessNameColumn(columns: readonly Candidate[]): Candidate | undefined {
+  const textColumns = columns.filter(
+    ({ field, match, samples }) =>
+      (field === "skip" || match?.alias === "description") &&
+      fitsField(samples, "name") &&
+      !isTypical(samples, (text) => /^(https?:|\/|\d{4}-\d\d)/.test(text)),
+  );
+  return findBest(textColumns, ({ header, samples }) => [
+    Number(/name|navn|namn|naam|\bnom/i.test(header)),
+    Number(new Set(samples).size * 2 > samples.length),
+    samples.length,
+  ]);
+}
+
+function chooseNameColumns(columns: Candidate[]): void {
+  const nameColumns = columns.filter(({ field }) => field === "name");
+  const mainColumns = nameColumns.filter(({ header }) => getNamePosition(header) === "main");
+  const mainColumn = chooseColumn(mainColumns, "name");
+  for (const column of mainColumns) if (column !== mainColumn) column.field = "skip";
+
+  const prefixColumn = nameColumns.find(({ header }) => getNamePosition(header) === "prefix");
+  if (mainColumn?.samples.length || prefixColumn?.samples.length) return;
+
+  // "Lagavulin" beside "16 Year Old" is both the distillery and the start of the name.
+  const distilleryColumn = columns.find(({ field }) => field === "distillery");
+  const guessedColumn = guessNameColumn(columns);
+  if (distilleryColumn?.samples.length) distilleryColumn.field = "distilleryAndName";
+  else if (guessedColumn && !nameColumns.some(({ samples }) => samples.length > 0)) {
+    guessedColumn.field = "name";
+  }
+}
+
+/** Proposes one field per column, from the headers and the first cells. */
+export function proposeFields(table: Table): ImportField[] {
+  const columns = matchColumns(table);
+  pairCurrencyColumns(columns);
+  resolveConflicts(columns);
+  chooseNameColumns(columns);
+
+  if (table.headerRowNumber === null) {
+    const isAvailable = (field: MappedField): boolean =>
+      columns.every((column) => column.field !== field);
+    for (const column of columns) {
+      if (column.field === "skip") column.field = guessField(column.samples, isAvailable) ?? "skip";
+    }
+  }
+  return columns.map(({ field }) => field);
+}

@@ -1,0 +1,55 @@
+import type { MappedColumn } from "../mapping/columns";
+import { type FieldValues, isAmountField } from "../mapping/import-fields";
+import type { TableRow } from "../mapping/table";
+import type { TableMapping } from "../mapping/table-mapping";
+import { createRowKeys, type RowKeys } from "./duplicates";
+import { findBlockingErrors, getRowDetails, type RowDetails } from "./row-details";
+import { getRowAmounts, type RowAmounts } from "./row-money";
+import { type CellError, createRowReader } from "./row-reader";
+import { findOverflowError, isIgnoredRow } from "./row-structure";
+
+/** A row that describes one or more identical bottles. */
+export type ImportRow = {
+  rowNumber: number;
+  quantity: number;
+  details: RowDetails;
+  values: FieldValues;
+  amounts: RowAmounts;
+  errors: readonly CellError[];
+  /** False if the row is invalid even without its bad cells. */
+  isImportable: boolean;
+  keys: RowKeys;
+};
+
+/** Returns a function that converts a table row, or returns undefined for a row that is no bottle. */
+export function createRowConverter(
+  mapping: TableMapping,
+  columns: readonly MappedColumn[],
+  today: string,
+): (row: TableRow) => ImportRow | undefined {
+  const readRow = createRowReader(columns, { today, isVerbatim: mapping.table.isOwnExport });
+  const amountColumns = columns.filter(({ field }) => isAmountField(field));
+
+  return (row) => {
+    const content = readRow(row);
+    if (isIgnoredRow(row, content, mapping.table)) return undefined;
+    const overflowError = findOverflowError(row, mapping);
+    if (overflowError) content.errors.push(overflowError);
+
+    const { values } = content;
+    const details = getRowDetails(content);
+    const blockingErrors = findBlockingErrors(details, content);
+    const purchase = { date: values.purchaseDate, price: values.price?.amount };
+    return {
+      rowNumber: row.rowNumber,
+      // A quantity of 0 records one bottle that has been drunk.
+      quantity: Math.max(1, values.quantity ?? 1),
+      details,
+      values,
+      amounts: getRowAmounts(values, amountColumns),
+      errors: blockingErrors.concat(content.errors),
+      isImportable: details.name !== "" && blockingErrors.length === 0,
+      keys: createRowKeys(row.cells, details, purchase),
+    };
+  };
+}

@@ -1,0 +1,47 @@
+/** A workbook cell that holds a number. */
+export type NumberCell = {
+  /** As the workbook shows it, such as "007". Text fields take this. */
+  displayText: string;
+  /** The exact number with the unit of its cell format, valid under one decimal mark only. */
+  valueText: string;
+};
+
+export type Cell = string | NumberCell;
+
+/** `rows[0]` is the row that a spreadsheet program numbers 1. Rows may differ in length. */
+export type Sheet = { name: string; rows: readonly (readonly Cell[])[]; isDelimitedText?: boolean };
+
+const IRREGULAR_LINE = /[^ -~]| {2}/;
+const LINE_SEPARATORS = /[\s\p{Cc}\u200b]+/gu;
+const NOTE_CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
+const PLACEHOLDER =
+  /^(\(?#?n\/?a\)?|n\.a\.?|k\. ?a\.?|nan|null|none|unknown|unbekannt|tb[acd]|[-–—?._/`]*)$/i;
+
+export function getCellText(cell: Cell | undefined): string {
+  return typeof cell === "object" ? cell.displayText : (cell ?? "");
+}
+
+export function hasContent(cell: Cell | undefined): boolean {
+  return getCellText(cell).trim() !== "";
+}
+
+/** Returns the text of each cell that has content. */
+export function getCellTexts(cells: readonly Cell[]): string[] {
+  return cells.filter(hasContent).map((cell) => normalizeLine(getCellText(cell)));
+}
+
+/** Returns `text` on one line, with single spaces and composed accents. */
+export function normalizeLine(text: string): string {
+  if (!IRREGULAR_LINE.test(text)) return text.trim();
+  return text.replace(LINE_SEPARATORS, " ").trim().normalize("NFC");
+}
+
+export function normalizeNote(text: string): string {
+  if (!IRREGULAR_LINE.test(text)) return text.trim();
+  return text.replace(NOTE_CONTROL_CHARACTERS, "").trim().normalize("NFC");
+}
+
+/** Returns whether trimmed `text` is empty or stands for a missing value, like "N/A" or "-". */
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER.test(text);
+}
