@@ -25,12 +25,14 @@ function readBrowserInfo(): DeviceInfo {
 
 export async function createBrowserServices(): Promise<DevServices> {
   const fileStore = await BrowserFileStore.open();
+  const fileExporter = createBrowserFileExporter(fileStore);
   return {
     billing: new FakeBilling(),
     biometrics: new FakeBiometrics(),
     cryptoProvider: createDeviceCryptoProvider(),
     deviceInfo: readBrowserInfo(),
-    fileExporter: createBrowserFileExporter(fileStore),
+    documentViewer: { openDocument: (path) => fileExporter.shareFile(path, "*/*") },
+    fileExporter,
     filePicker: createBrowserFilePicker(fileStore),
     fileStore,
     keyValueStore: createBrowserKeyValueStore(),

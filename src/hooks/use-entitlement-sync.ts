@@ -1,36 +1,30 @@
-import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
+import { useCallback, useEffect } from "react";
 
 import { useServices } from "@/contexts/services-context";
 import { setProUnlocked } from "@/lib/billing/entitlement";
 
+import { useAppStateChange } from "./use-app-state-change";
 import { useCommitChange } from "./use-commit-change";
 
 /** Keeps `proUnlocked` in sync with the store: at launch, on foreground and on the store's events. */
 export function useEntitlementSync(): void {
   const { billing } = useServices();
   const commitChange = useCommitChange();
-  const storeEntitlement = useEffectEvent((isUnlocked: boolean) => {
-    void commitChange(setProUnlocked(isUnlocked));
-  });
+
+  // A failed or empty query changes nothing. Only a "revoked" event clears `proUnlocked`.
+  const queryStore = useCallback(async () => {
+    if (await billing.isUnlocked().catch(() => false)) await commitChange(setProUnlocked(true));
+  }, [billing, commitChange]);
 
   useEffect(() => {
-    /** A failed or empty query changes nothing. Only a "revoked" event clears `proUnlocked`. */
-    async function queryStore(): Promise<void> {
-      if (await billing.isUnlocked().catch(() => false)) storeEntitlement(true);
-    }
-
-    const removeEntitlementListener = billing.addEntitlementListener((event) =>
-      storeEntitlement(event === "granted"),
-    );
-    const appStateSubscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") void queryStore();
+    const removeListener = billing.addEntitlementListener((event) => {
+      void commitChange(setProUnlocked(event === "granted"));
     });
     void queryStore();
+    return removeListener;
+  }, [billing, commitChange, queryStore]);
 
-    return () => {
-      removeEntitlementListener();
-      appStateSubscription.remove();
-    };
-  }, [billing]);
+  useAppStateChange((appState) => {
+    if (appState === "active") void queryStore();
+  });
 }

@@ -1,5 +1,6 @@
 import { FakeBilling } from "@dev/fakes/fake-billing";
 import { FakeBiometrics } from "@dev/fakes/fake-biometrics";
+import { FakeDocumentViewer } from "@dev/fakes/fake-document-viewer";
 import { FakeFileExporter } from "@dev/fakes/fake-file-exporter";
 import { FakeFilePicker } from "@dev/fakes/fake-file-picker";
 import { FakeLabelReader } from "@dev/fakes/fake-label-reader";
@@ -20,6 +21,7 @@ export function createFakeServices() {
     ...storageServices,
     billing: new FakeBilling(),
     biometrics: new FakeBiometrics(),
+    documentViewer: new FakeDocumentViewer(),
     fileExporter: new FakeFileExporter(),
     filePicker: new FakeFilePicker(fileStore),
     labelReader: new FakeLabelReader(),

@@ -1,6 +1,15 @@
-import type { FC } from "react";
+import type { ReactNode } from "react";
 
 import type { Bottle } from "@/lib/schemas/bottle";
 
-// TODO: implement.
-export const AttachmentCards: FC<{ bottle: Bottle }> = () => null;
+import { DocumentsCard } from "./DocumentsCard";
+import { PhotosCard } from "./PhotosCard";
+
+export function AttachmentCards({ bottle }: { bottle: Bottle }): ReactNode {
+  return (
+    <>
+      <PhotosCard bottle={bottle} />
+      <DocumentsCard bottle={bottle} />
+    </>
+  );
+}

@@ -6,6 +6,7 @@ import { excludeMediaFromSystemBackup } from "./backup-exclusion";
 import { createDeviceBilling } from "./device-billing";
 import { createDeviceBiometrics } from "./device-biometrics";
 import { createDeviceCryptoProvider } from "./device-crypto-provider";
+import { createDeviceDocumentViewer } from "./device-document-viewer";
 import { createDeviceFileExporter } from "./device-file-exporter";
 import { createDeviceFilePicker } from "./device-file-picker";
 import { createDeviceFileStore } from "./device-file-store";
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     biometrics: createDeviceBiometrics(),
     cryptoProvider: createDeviceCryptoProvider(),
     deviceInfo: readDeviceInfo(),
+    documentViewer: createDeviceDocumentViewer(),
     fileExporter: createDeviceFileExporter(),
     filePicker: createDeviceFilePicker(),
     fileStore: createDeviceFileStore(),

@@ -2,6 +2,7 @@ import type { Billing } from "./billing";
 import type { Biometrics } from "./biometrics";
 import type { CryptoProvider } from "./crypto-provider";
 import type { DeviceInfo } from "./device-info";
+import type { DocumentViewer } from "./document-viewer";
 import type { FileExporter } from "./file-exporter";
 import type { FilePicker } from "./file-picker";
 import type { FileStore } from "./file-store";
@@ -19,6 +20,7 @@ export type Services = {
   biometrics: Biometrics;
   cryptoProvider: CryptoProvider;
   deviceInfo: DeviceInfo;
+  documentViewer: DocumentViewer;
   fileExporter: FileExporter;
   filePicker: FilePicker;
   fileStore: FileStore;
