@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { Linking } from "react-native";
 
-import { type Confirmation, usePrompts } from "@/contexts/prompt-context";
+import { type Confirmation, type Toast, usePrompts } from "@/contexts/prompt-context";
 import { useServices } from "@/contexts/services-context";
 import type { PhotoSource, PickedPhoto } from "@/lib/services/photo-picker";
 
@@ -11,6 +11,11 @@ const CAMERA_DENIED_CONFIRMATION: Confirmation = {
     "Dunnage uses the camera only to photograph your bottles and their papers. Allow it in Settings, or choose a photo from your library.",
   confirmLabel: "Open Settings",
   cancelLabel: "Not now",
+};
+
+export const PHOTO_FAILED_TOAST: Toast = {
+  message: "Couldn't get that photo. Try again.",
+  isError: true,
 };
 
 type PhotoPickerActions = {
@@ -31,7 +36,7 @@ export function usePhotoPicker(): PhotoPickerActions {
       }
       return result.status === "picked" ? result.photos : [];
     },
-    onError: () => showToast({ message: "Couldn't get that photo. Try again.", isError: true }),
+    onError: () => showToast(PHOTO_FAILED_TOAST),
   });
 
   return {

@@ -1,6 +1,13 @@
 import { useServices } from "@/contexts/services-context";
-import { addBottles, editBottle, getPrimaryPhoto, type NewBottleInput } from "@/lib/domain/bottles";
+import {
+  addBottles,
+  type BottleInput,
+  editBottle,
+  getPrimaryPhoto,
+  type NewBottleInput,
+} from "@/lib/domain/bottles";
 import { combineChanges } from "@/lib/domain/catalog-change";
+import { UserFacingError } from "@/lib/domain/errors";
 import { deleteWishItem } from "@/lib/domain/wishlist";
 import type { BottleFormOutput } from "@/lib/fields/bottle-form";
 import { getMediaPath } from "@/lib/media/media-paths";
@@ -16,7 +23,11 @@ import { useCommitChange } from "./use-commit-change";
 type SaveBottleActions = {
   /** Adds `quantity` bottles, and removes the wishlist item they came from in the same commit. */
   saveNewBottles: (output: BottleFormOutput, wishItemId?: string) => Promise<Catalog | null>;
-  saveEditedBottle: (output: BottleFormOutput, bottle: Bottle) => Promise<Catalog | null>;
+  saveEditedBottle: (
+    bottle: Bottle,
+    changes: Partial<BottleInput>,
+    photo?: PhotoFiles,
+  ) => Promise<Catalog | null>;
 };
 
 export function useSaveBottle(): SaveBottleActions {
@@ -27,6 +38,12 @@ export function useSaveBottle(): SaveBottleActions {
   /** Resolves to one record, or to none if the form has no photo. */
   async function storePrimaryPhoto(source: PhotoFiles | undefined): Promise<Photo[]> {
     if (!source) return [];
+    if ((await services.fileStore.getFileSize(source.path)) === null) {
+      throw new UserFacingError(
+        "source.path does not exist",
+        "That photo is no longer available. Add it again, or remove it.",
+      );
+    }
     return [{ ...(await storePhoto(services, mediaDirectory, source)), isPrimary: true }];
   }
 
@@ -48,9 +65,9 @@ export function useSaveBottle(): SaveBottleActions {
       return commitChange(wishItemId ? combineChanges(change, deleteWishItem(wishItemId)) : change);
     },
 
-    async saveEditedBottle({ input, photo }, bottle) {
+    async saveEditedBottle(bottle, changes, photo) {
       const photos = await getEditedPhotos(bottle, photo);
-      return commitChange(editBottle(bottle.id, { ...input, photos }));
+      return commitChange(editBottle(bottle.id, { ...changes, photos }));
     },
   };
 }

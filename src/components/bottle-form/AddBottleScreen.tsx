@@ -42,5 +42,5 @@ export function AddBottleScreen(): ReactNode {
     },
   });
 
-  return <BottleForm form={form} isNew />;
+  return <BottleForm form={form} target={{ wishItemId }} />;
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { CalendarDateField } from "@/components/form/CalendarDateField";
 import { FieldRow } from "@/components/form/FieldRow";
@@ -7,36 +6,43 @@ import { FormScreen } from "@/components/form/FormScreen";
 import { MoneyFields } from "@/components/form/MoneyFields";
 import { TextInputField } from "@/components/form/TextInputField";
 import { useFormValue } from "@/hooks/use-form-field";
-import { spacing } from "@/styles/tokens";
+import { useSuggestions } from "@/hooks/use-suggestions";
+import type { DraftTarget } from "@/lib/fields/bottle-form-draft";
 
 import type { BottleFormProps } from "./bottle-form-props";
 import { FormSectionHeading } from "./FormSectionHeading";
 import { IdentityFields } from "./IdentityFields";
 import { MoreDetailsFields } from "./MoreDetailsFields";
-import { PhotoField } from "./PhotoField";
+import { PhotoFields } from "./PhotoFields";
 import { StatusFields } from "./StatusFields";
+import { SuggestingField } from "./SuggestingField";
 
-export function BottleForm({ form, isNew }: BottleFormProps & { isNew: boolean }): ReactNode {
+export function BottleForm({ form, target }: BottleFormProps & { target: DraftTarget }): ReactNode {
+  const suggestions = useSuggestions(form);
+  const isNew = target.bottleId === undefined;
   const quantity = Number(useFormValue(form, "quantity"));
-  const isMultiple = quantity > 1;
+  const isMultiple = Number.isInteger(quantity) && quantity > 1;
   return (
     <FormScreen
       form={form}
       title={isNew ? "Add bottle" : "Edit bottle"}
       submitLabel={isMultiple ? `Save ${quantity} bottles` : "Save bottle"}
     >
-      <View style={styles.photoRow}>
-        <PhotoField form={form} />
-      </View>
-      <IdentityFields form={form} />
+      <PhotoFields form={form} target={target} />
+      <IdentityFields form={form} suggestions={suggestions} />
       <StatusFields form={form} />
 
       <FormSectionHeading title="Origin and cask" />
-      <FieldRow form={form} names={["region", "caskNumber"]}>
-        <TextInputField form={form} name="region" label="Region" />
+      <SuggestingField
+        form={form}
+        suggestions={suggestions}
+        name="region"
+        label="Region"
+        childName="caskNumber"
+      >
         <TextInputField form={form} name="caskNumber" label="Cask number" kind="code" />
-      </FieldRow>
-      <TextInputField form={form} name="caskType" label="Cask type" />
+      </SuggestingField>
+      <SuggestingField form={form} suggestions={suggestions} name="caskType" label="Cask type" />
 
       <FormSectionHeading title="Purchase and storage" />
       <MoneyFields
@@ -49,14 +55,10 @@ export function BottleForm({ form, isNew }: BottleFormProps & { isNew: boolean }
         <CalendarDateField form={form} name="purchaseDate" label="Bought on" isClearable />
         {isNew && <TextInputField form={form} name="quantity" label="Quantity" kind="integer" />}
       </FieldRow>
-      <TextInputField form={form} name="seller" label="Seller" />
-      <TextInputField form={form} name="location" label="Location" />
+      <SuggestingField form={form} suggestions={suggestions} name="seller" label="Seller" />
+      <SuggestingField form={form} suggestions={suggestions} name="location" label="Location" />
 
       <MoreDetailsFields form={form} />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  photoRow: { flexDirection: "row", gap: spacing.md, marginBottom: spacing.xs },
-});

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { useBottleFormDefaults } from "@/hooks/use-bottle-form-defaults";
-import { useEditorForm } from "@/hooks/use-editor-form";
+import { type EditorForm, useEditorForm } from "@/hooks/use-editor-form";
 import { useSaveBottle } from "@/hooks/use-save-bottle";
-import { createBottleFormSchema } from "@/lib/fields/bottle-form";
+import { type BottleFormValues, createBottleFormSchema } from "@/lib/fields/bottle-form";
+import { selectChangedInput } from "@/lib/fields/bottle-form-changes";
 import { getBottleFormValues } from "@/lib/fields/bottle-form-values";
 import type { Bottle } from "@/lib/schemas/bottle";
 
@@ -14,13 +15,14 @@ export function EditBottleScreen({ bottle }: { bottle: Bottle }): ReactNode {
   const { intent } = useLocalSearchParams<{ intent?: "reopen" }>();
   const defaults = useBottleFormDefaults();
   const { saveEditedBottle } = useSaveBottle();
-  const status = intent === "reopen" ? "open" : bottle.status;
+  const [storedValues] = useState(() => getBottleFormValues(bottle, defaults));
 
-  const form = useEditorForm({
-    initialValues: getBottleFormValues({ ...bottle, status }, defaults),
+  const form: EditorForm<BottleFormValues> = useEditorForm({
+    initialValues: intent === "reopen" ? { ...storedValues, status: "open" } : storedValues,
     createSchema: createBottleFormSchema,
-    onSave: (output) => saveEditedBottle(output, bottle),
+    onSave: ({ input, photo }) =>
+      saveEditedBottle(bottle, selectChangedInput(input, form.getValues(), storedValues), photo),
   });
 
-  return <BottleForm form={form} isNew={false} />;
+  return <BottleForm form={form} target={{ bottleId: bottle.id }} />;
 }

@@ -9,15 +9,17 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { BOTTLE_CATEGORIES } from "@/lib/constants/bottle-options";
 import { capitalizeText } from "@/lib/format/text";
 
-import type { BottleFormProps } from "./bottle-form-props";
+import type { SuggestingFormProps } from "./bottle-form-props";
+import { getNumberFieldOptions } from "./number-field-options";
+import { SuggestingField } from "./SuggestingField";
 
-export function IdentityFields({ form }: BottleFormProps): ReactNode {
-  const { strengthUnit, volumeUnit } = useFormatters();
+export function IdentityFields({ form, suggestions }: SuggestingFormProps): ReactNode {
+  const numberOptions = getNumberFieldOptions(useFormatters());
   const selectedCategory = useFormValue(form, "category");
   return (
     <>
       <TextInputField form={form} name="name" label="Name" />
-      <TextInputField form={form} name="distillery" label="Distillery" />
+      <SuggestingField form={form} suggestions={suggestions} name="distillery" label="Distillery" />
       <ChipRow>
         {BOTTLE_CATEGORIES.map((category) => (
           <ChoiceChip
@@ -30,15 +32,9 @@ export function IdentityFields({ form }: BottleFormProps): ReactNode {
         ))}
       </ChipRow>
       <FieldRow form={form} names={["age", "strengthAbv", "sizeMl"]}>
-        <TextInputField form={form} name="age" label="Age" kind="integer" suffix="years" />
-        <TextInputField
-          form={form}
-          name="strengthAbv"
-          label="Strength"
-          kind="decimal"
-          suffix={strengthUnit === "proof" ? "proof" : "%"}
-        />
-        <TextInputField form={form} name="sizeMl" label="Size" kind="decimal" suffix={volumeUnit} />
+        <TextInputField form={form} name="age" {...numberOptions.age} />
+        <TextInputField form={form} name="strengthAbv" {...numberOptions.strengthAbv} />
+        <TextInputField form={form} name="sizeMl" {...numberOptions.sizeMl} />
       </FieldRow>
     </>
   );

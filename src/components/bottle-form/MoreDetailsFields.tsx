@@ -4,16 +4,30 @@ import { ActionButton } from "@/components/ActionButton";
 import { CalendarDateField } from "@/components/form/CalendarDateField";
 import { FieldRow } from "@/components/form/FieldRow";
 import { TextInputField } from "@/components/form/TextInputField";
-import { useFormValue } from "@/hooks/use-form-field";
+import { useFormErrors, useFormValue } from "@/hooks/use-form-field";
 
 import type { BottleFormProps } from "./bottle-form-props";
 import { FillField } from "./FillField";
 import { FormSectionHeading } from "./FormSectionHeading";
 
-/** The rarer fields. Once expanded they stay visible, so that no error can be hidden. */
+const FIELD_NAMES = [
+  "country",
+  "bottler",
+  "vintageYear",
+  "bottlingYear",
+  "batch",
+  "bottleNumber",
+  "openedAt",
+  "finishedAt",
+  "notes",
+] as const;
+
+/** The rarer fields. An error in one expands them, and they never collapse again. */
 export function MoreDetailsFields({ form }: BottleFormProps): ReactNode {
   const status = useFormValue(form, "status");
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasError = useFormErrors(form, FIELD_NAMES) !== undefined;
+  if (hasError && !isExpanded) setIsExpanded(true);
 
   if (!isExpanded) {
     return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useFormValue } from "@/hooks/use-form-field";
@@ -12,10 +12,18 @@ const STATUS_CHOICES = SEAL_STATUSES.map((value) => ({ value, label: capitalizeT
 
 export function StatusFields({ form }: BottleFormProps): ReactNode {
   const selectedStatus = useFormValue(form, "status");
+  // Choosing Sealed fills the bottle. Choosing Open again brings its level back.
+  const [fillBeforeSealing, setFillBeforeSealing] = useState<string>();
 
   function selectStatus(status: string): void {
-    const isResealed = status === "sealed" && selectedStatus !== "sealed";
-    form.setValues(isResealed ? { status, fillPercent: "100" } : { status });
+    if (status === selectedStatus) return;
+    form.setValues({ status });
+    if (status === "sealed") {
+      setFillBeforeSealing(form.getValues().fillPercent);
+      form.setValues({ fillPercent: "100" });
+    } else if (selectedStatus === "sealed" && fillBeforeSealing !== undefined) {
+      form.setValues({ fillPercent: fillBeforeSealing });
+    }
   }
 
   return (

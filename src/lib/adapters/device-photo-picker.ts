@@ -3,19 +3,19 @@ import * as ImagePicker from "expo-image-picker";
 
 import type { PhotoPicker, PhotoPickResult, PickedPhoto } from "@/lib/services/photo-picker";
 
-import { moveToTemporaryStorage } from "./device-files";
+import { getDirectory, moveToTemporaryStorage } from "./device-files";
 import { encodePhoto } from "./photo-encoding";
+
+const ANDROID_PICKER_DIRECTORY = "cache/ImagePicker";
 
 async function encodeAssets({ assets }: ImagePicker.ImagePickerResult): Promise<PhotoPickResult> {
   const photos: PickedPhoto[] = [];
-  // One at a time, because each image is decoded at full size.
-  for (const { uri } of assets ?? []) {
-    try {
-      photos.push(await encodePhoto(uri, moveToTemporaryStorage));
-    } finally {
-      // The picker's copy in the cache still holds the GPS tags.
-      new File(uri).delete();
-    }
+  try {
+    // One at a time, because each image is decoded at full size.
+    for (const { uri } of assets ?? []) photos.push(await encodePhoto(uri, moveToTemporaryStorage));
+  } finally {
+    // The picker's copies in the cache still hold the GPS tags.
+    for (const { uri } of assets ?? []) new File(uri).delete();
   }
   const [firstPhoto, ...otherPhotos] = photos;
   if (!firstPhoto) return { status: "cancelled" };
@@ -38,6 +38,8 @@ export function createDevicePhotoPicker(): PhotoPicker {
       const pendingResult = await ImagePicker.getPendingResultAsync();
       if (!pendingResult || !("assets" in pendingResult)) return null;
       const result = await encodeAssets(pendingResult);
+      // After a restart the picker no longer deletes the camera's own file.
+      getDirectory(ANDROID_PICKER_DIRECTORY).delete();
       return result.status === "picked" ? result.photos[0] : null;
     },
   };

@@ -5,11 +5,18 @@ import { getPhotoFiles } from "@/lib/media/media-paths";
 import type { Bottle } from "@/lib/schemas/bottle";
 import type { Catalog } from "@/lib/schemas/catalog";
 import type { WishItem } from "@/lib/schemas/wish-item";
+import type { PhotoFiles } from "@/lib/services/photo-picker";
 
 import type { BottleFormValues } from "./bottle-form";
 import { formatNumberInput, formatVolumeInput } from "./field-schemas";
 
 export type BottleFormDefaults = FormatOptions & Pick<Catalog, "settings" | "mediaDirectory">;
+
+export function getPhotoFormValues(
+  photo: PhotoFiles | undefined,
+): Pick<BottleFormValues, "photoPath" | "thumbnailPath"> {
+  return { photoPath: photo?.path ?? "", thumbnailPath: photo?.thumbnailPath ?? "" };
+}
 
 export function getBottleFormValues(
   bottle: Partial<Bottle>,
@@ -19,8 +26,7 @@ export function getBottleFormValues(
   const photoFiles = primaryPhoto && getPhotoFiles(defaults.mediaDirectory, primaryPhoto);
   const strength = bottle.strengthAbv && convertFromAbv(bottle.strengthAbv, defaults.strengthUnit);
   return {
-    photoPath: photoFiles?.path ?? "",
-    thumbnailPath: photoFiles?.thumbnailPath ?? "",
+    ...getPhotoFormValues(photoFiles),
     name: bottle.name ?? "",
     distillery: bottle.distillery ?? "",
     category: bottle.category ?? "",
