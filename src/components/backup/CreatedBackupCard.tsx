@@ -14,6 +14,11 @@ import { StatusCard } from "./StatusCard";
 
 const TITLE = "Your backup is ready";
 
+function getHint(isCurrent: boolean, isExported: boolean): string {
+  if (!isCurrent) return "Your latest changes aren't in it.";
+  return isExported ? "Keep a copy off this phone." : "Share or save it to finish.";
+}
+
 export function CreatedBackupCard({ backup }: { backup: CreatedBackup }): ReactNode {
   const { fileStore, getCurrentTime } = useServices();
   const { startTransfer } = useBackup();
@@ -29,15 +34,15 @@ export function CreatedBackupCard({ backup }: { backup: CreatedBackup }): ReactN
 
   return (
     <StatusCard
-      icon={isCurrent ? "archive-check-outline" : "archive-clock-outline"}
-      tone={isCurrent ? "success" : "primary"}
+      icon={isExported ? "check" : "folder-zip-outline"}
+      tone={isExported ? "success" : "primary"}
       title={TITLE}
       detail={joinDetails([
         formatBackupDate(backup.createdAt, getCurrentTime()),
         formatCount(backup.snapshot.bottles.length, "bottle"),
         formatByteCount(backup.sizeBytes),
       ])}
-      hint={isCurrent ? "Keep a copy away from this phone." : "Your latest changes aren't in it."}
+      hint={getHint(isCurrent, isExported)}
       action={{ label: "Back up again", onPress: () => void replaceBackup() }}
     />
   );

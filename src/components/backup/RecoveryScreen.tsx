@@ -13,6 +13,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCatalogSwitch } from "@/hooks/use-catalog-switch";
 import { useRestore } from "@/hooks/use-restore";
 import { useScrollToView } from "@/hooks/use-scroll-to-view";
+import { QUARANTINE_NOTICE } from "@/lib/backup/restore-question";
 import { NewerFormatError } from "@/lib/database/storage-format";
 import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 
@@ -61,8 +62,7 @@ export function RecoveryScreen({ loadError, isRetrying, onRetry }: RecoveryScree
     requestSwitch({
       confirmation: {
         title: "Start a new collection?",
-        message:
-          "You begin with no bottles. The old data is set aside on this phone, but the app can't switch back to it.",
+        message: `You begin with no bottles. ${QUARANTINE_NOTICE}`,
         confirmLabel: "Start with no bottles",
       },
       runOperation: () =>

@@ -25,7 +25,7 @@ export function RestoreSection({ restore, isDisabled }: RestoreSectionProps): Re
         <ListRow
           icon="archive-arrow-down-outline"
           title="Restore from a backup"
-          description="We check the file before anything changes"
+          description="Checked before anything changes"
           trailing={restore.isRunning ? <Spinner /> : undefined}
           isDisabled={isDisabled}
           onPress={restore.startTransfer}

@@ -4,10 +4,13 @@ import type { Catalog } from "@/lib/schemas/catalog";
 import { formatBackupDate } from "./backup-status";
 import type { Manifest } from "./manifest";
 
+export const QUARANTINE_NOTICE =
+  "The old data is set aside on this phone, but the app can't switch back to it.";
+
 type RestoreQuestion = { title: string; message: string; confirmLabel: string };
 
 function describeConsequences(catalog: Catalog | undefined): string {
-  if (!catalog) return "The data that couldn't be opened is set aside, not deleted.";
+  if (!catalog) return QUARANTINE_NOTICE;
   const undoText = "Your collection and wishlist are set aside, so you can undo this.";
   const { replacedCatalog } = catalog;
   if (!replacedCatalog?.isReadable) return undoText;
