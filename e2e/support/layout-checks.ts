@@ -24,6 +24,8 @@ export function findOverflowingText(page: Page) {
 export async function findSeriousAccessibilityViolations(page: Page) {
   if (await page.evaluate(() => !globalThis.axe))
     await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
+  // axe would take the age drawn on a decorative bottle for part of its row's visible label.
+  const style = await page.addStyleTag({ content: "svg[aria-hidden] text { display: none }" });
   const { violations }: axe.AxeResults = await page.evaluate(() =>
     globalThis.axe.run("#root", {
       resultTypes: ["violations"],
@@ -31,6 +33,7 @@ export async function findSeriousAccessibilityViolations(page: Page) {
       rules: { "scrollable-region-focusable": { enabled: false } },
     }),
   );
+  await style.evaluate((element) => element.remove());
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>

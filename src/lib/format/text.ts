@@ -18,6 +18,9 @@ export function joinDetails(parts: readonly (string | false | undefined)[]): str
   return parts.filter(Boolean).join(" · ");
 }
 
+/** Any character outside printable ASCII, and also ' and `. */
+const NON_ASCII_OR_APOSTROPHE = /[^ -&(-_a-~]/;
+
 /** Letters that Unicode normalization does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: "ss",
@@ -33,7 +36,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 /** Removes case, accents and apostrophes, for comparing and searching text. */
 export function normalizeText(text: string): string {
   const lowerCaseText = text.toLowerCase();
-  if (!/[^ -~]|['`]/.test(lowerCaseText)) return lowerCaseText;
+  if (!NON_ASCII_OR_APOSTROPHE.test(lowerCaseText)) return lowerCaseText;
   return lowerCaseText
     .normalize("NFD")
     .replace(/[\u0300-\u036f'‘’ʼ`´]/g, "")
