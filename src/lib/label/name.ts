@@ -56,8 +56,11 @@ function selectProducers({ mentions, lines }: NameSources): NamePart[] {
   if (!main) return [];
   // A bottle goes by its brand: Port Charlotte, not Bruichladdich.
   const brand = mentions.find(
-    ({ value, isStandalone }) =>
-      isStandalone && value !== main.value && value.distillery?.name === main.value.name,
+    (mention) =>
+      mention.isStandalone &&
+      mention.value.distillery?.name === main.value.name &&
+      mention.value !== main.value &&
+      !shareLine(mention, main),
   );
   const others = mentions.filter(
     (mention) =>
