@@ -22,11 +22,7 @@ export function ProCard(): ReactNode {
 
   return (
     <ThemeProvider theme={paperThemes.dark}>
-      <Touchable
-        aria-label={`Dunnage Pro, ${description}`}
-        onPress={() => void requestPro()}
-        style={styles.card}
-      >
+      <Touchable onPress={() => void requestPro()} style={styles.card}>
         {!isLargeText && <SealArtwork size={46} />}
         <View style={styles.text}>
           <AppText variant="heading">Dunnage Pro</AppText>
