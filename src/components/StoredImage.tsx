@@ -11,6 +11,7 @@ type StoredImageProps = {
   contentFit?: ImageContentFit;
   /** Pass false for an image that can be zoomed. */
   allowDownscaling?: boolean;
+  blurRadius?: number;
   /** Shown instead when the file is missing or cannot be decoded. */
   fallback?: ReactNode;
   style: ImageProps["style"];
@@ -21,6 +22,7 @@ export function StoredImage({
   label = "",
   contentFit = "cover",
   allowDownscaling = true,
+  blurRadius,
   fallback,
   style,
 }: StoredImageProps): ReactNode {
@@ -37,6 +39,7 @@ export function StoredImage({
       accessible={label !== ""}
       contentFit={contentFit}
       allowDownscaling={allowDownscaling}
+      blurRadius={blurRadius}
       // A disk cache would keep a copy of a photo after its deletion.
       cachePolicy="memory"
       onError={() => setFailedPath(path)}
