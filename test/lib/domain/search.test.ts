@@ -3,7 +3,6 @@ import fc from "fast-check";
 import { logDram } from "@/lib/domain/drams";
 import { SearchIndex } from "@/lib/domain/search/search-index";
 import { getBottleSearchText } from "@/lib/domain/search/search-text";
-import * as tokenizer from "@/lib/domain/search/tokenizer";
 import { applyChange, createBottleFixture, createCatalogFixture } from "@test/support/fixtures";
 
 const BOTTLES = [
@@ -21,8 +20,6 @@ const BOTTLES = [
 function findNames(query, bottles = BOTTLES, index = new SearchIndex(getBottleSearchText)) {
   return index.findMatches(bottles, query).map(({ name }) => name);
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe("matching", () => {
   it.each([
@@ -87,10 +84,11 @@ describe("indexing", () => {
     expect(getSearchText).not.toHaveBeenCalled();
   });
 
-  it("indexes nothing again after a dram, even if the order changes", () => {
-    const index = new SearchIndex(getBottleSearchText);
-    const splitWords = jest.spyOn(tokenizer, "splitWords");
+  it("reads only the changed record after a dram, even if the order changes", () => {
+    const getSearchText = jest.fn(getBottleSearchText);
+    const index = new SearchIndex(getSearchText);
     index.findMatches(BOTTLES, "islay");
+    getSearchText.mockClear();
     const { bottles } = applyChange(
       createCatalogFixture({ bottles: BOTTLES }),
       logDram(BOTTLES[0].id, { pouredMl: 35 }),
@@ -99,7 +97,17 @@ describe("indexing", () => {
     const matches = index.findMatches(bottles.toReversed(), "islay");
 
     expect(matches).toEqual([bottles[1], bottles[0]]);
-    expect(splitWords).toHaveBeenCalledTimes(BOTTLES.length);
+    expect(getSearchText.mock.calls).toEqual([[bottles[0]]]);
+  });
+
+  it("reads no record for a query after indexRecords", async () => {
+    const getSearchText = jest.fn(getBottleSearchText);
+    const index = new SearchIndex(getSearchText);
+    await index.indexRecords(BOTTLES, async () => undefined);
+    getSearchText.mockClear();
+
+    expect(findNames("pokeno", BOTTLES, index)).toEqual(["Pōkeno Origin"]);
+    expect(getSearchText).not.toHaveBeenCalled();
   });
 
   it("answers like a new index after any earlier records and queries", () => {

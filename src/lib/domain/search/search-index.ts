@@ -1,5 +1,9 @@
+import type { YieldIfDue } from "@/lib/domain/time-slicing";
+
 import { parseQuery, splitWords } from "./tokenizer";
 import { Vocabulary } from "./vocabulary";
+
+const INDEX_BATCH_SIZE = 50;
 
 /**
  * A typo-tolerant inverted index over immutable records. It does no work before the first query,
@@ -13,6 +17,7 @@ export class SearchIndex<TRecord> {
   private textIdByRecord = new Map<TRecord, number>();
   private readonly textIdByText = new Map<string, number>();
   private readonly textIdsByWord = new Map<string, number[]>();
+  private readonly wordsByFragment = new Map<string, string[]>();
   private nextTextId = 0;
   /** Undefined after the set of words has changed. */
   private vocabulary?: Vocabulary;
@@ -30,6 +35,17 @@ export class SearchIndex<TRecord> {
     const matchCounts = this.countMatchedTerms(terms);
     const { textIds } = this;
     return records.filter((_, index) => matchCounts[textIds[index] ?? -1] === terms.length);
+  }
+
+  /** Does the indexing of the next query on `records` ahead of time, in time slices. */
+  async indexRecords(records: readonly TRecord[], yieldIfDue: YieldIfDue): Promise<void> {
+    for (let startIndex = 0; startIndex < records.length; startIndex += INDEX_BATCH_SIZE) {
+      for (const record of records.slice(startIndex, startIndex + INDEX_BATCH_SIZE)) {
+        this.textIdByRecord.set(record, this.addText(this.getSearchText(record)));
+      }
+      await yieldIfDue();
+    }
+    this.updateRecords(records);
   }
 
   /** Returns, by text id, how many of the leading `terms` the text matches. */
@@ -65,13 +81,25 @@ export class SearchIndex<TRecord> {
 
     const textId = this.nextTextId++;
     this.textIdByText.set(text, textId);
-    for (const word of splitWords(text)) {
-      const textIds = this.textIdsByWord.get(word);
-      if (textIds) textIds.push(textId);
-      else this.textIdsByWord.set(word, [textId]);
+    for (const fragment of text.split(" ")) {
+      for (const word of this.getFragmentWords(fragment)) {
+        const textIds = this.textIdsByWord.get(word);
+        if (textIds) textIds.push(textId);
+        else this.textIdsByWord.set(word, [textId]);
+      }
     }
     this.vocabulary = undefined;
     return textId;
+  }
+
+  /** Regular expressions are slow on Hermes, and most fragments between spaces occur many times. */
+  private getFragmentWords(fragment: string): string[] {
+    let words = this.wordsByFragment.get(fragment);
+    if (!words) {
+      words = splitWords(fragment);
+      this.wordsByFragment.set(fragment, words);
+    }
+    return words;
   }
 
   /** A word that no record has would still count as correctly spelled, and so match nothing. */
