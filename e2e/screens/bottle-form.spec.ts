@@ -6,7 +6,7 @@ import { testScreenState } from "../support/screen-state";
 const ADD_BOTTLE_URL = "/bottles/new?sample=12";
 
 async function photographLabel(page: Page) {
-  await getButton(page, "Read label").click();
+  await getButton(page, /^Read label/).click();
   await chooseFiles(getButton(page, "Take a photo"), PHOTO_FIXTURE_PATH);
 }
 
@@ -54,7 +54,7 @@ testScreenState("bottle-form-from-label", {
 
 testScreenState("label-source", {
   url: ADD_BOTTLE_URL,
-  prepare: (page) => getButton(page, "Read label").click(),
+  prepare: (page) => getButton(page, /^Read label/).click(),
   mainAction: "Take a photo",
 });
 

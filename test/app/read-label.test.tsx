@@ -57,6 +57,28 @@ describe("proposals", () => {
     expect(screen.getByRole("alert")).toHaveTextContent("Strength must be between 20% and 80%.");
   });
 
+  it("changes the category from a list", async () => {
+    await renderAddBottle();
+    await photographLabel();
+
+    await pressButton("Category, Single malt");
+    await pressControl("radio", "Blend");
+    await pressButton("Use 8 details");
+
+    expect(screen.getByRole("radio", { name: "Blend" })).toBeChecked();
+  });
+
+  it("asks before edited proposals are discarded", async () => {
+    await renderAddBottle();
+    await photographLabel();
+    await enterText("Age", "15");
+
+    await pressButton("Back");
+    await pressButton("Keep editing");
+
+    expect(getFieldText("Age")).toBe("15");
+  });
+
   it("keeps the photo and the details that a bottle already has", async () => {
     const photos = [createPhotoFixture({ isPrimary: true })];
     const bottle = createBottleFixture({ name: "My cask", sizeMl: 750, photos });

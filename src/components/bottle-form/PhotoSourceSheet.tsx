@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { type MenuItem, MenuSheet } from "@/components/overlay/MenuSheet";
+import { createPhotoSourceItems } from "@/components/attachments/photo-source-items";
+import { MenuSheet } from "@/components/overlay/MenuSheet";
 import type { PhotoSource } from "@/lib/services/photo-picker";
 
 type PhotoSourceSheetProps = {
@@ -17,10 +18,7 @@ export function PhotoSourceSheet({
   onRemove,
   ...sheetProps
 }: PhotoSourceSheetProps): ReactNode {
-  const items: MenuItem[] = [
-    { title: "Take a photo", icon: "camera-outline", onPress: () => onSelect("camera") },
-    { title: "Choose from library", icon: "image-outline", onPress: () => onSelect("library") },
-  ];
+  const items = createPhotoSourceItems(onSelect);
   if (onRemove) {
     items.push({
       title: "Remove photo",

@@ -9,6 +9,7 @@ import { darkColors } from "@/styles/colors";
 import { radii } from "@/styles/tokens";
 
 const ROW_ASPECT_RATIO = 1.5;
+const BACKDROP_BLUR_RADIUS = 24;
 const HEX_ALPHA_15_PERCENT = "26";
 
 type LabelPhotoProps = {
@@ -34,6 +35,11 @@ export function LabelPhoto({ photo, frames, photoCount = 1 }: LabelPhotoProps): 
   const photoFrame = calculatePhotoFrame(photo.width / photo.height, aspectRatio, frames);
   return (
     <View style={[styles.viewport, { aspectRatio }]}>
+      <StoredImage
+        path={photo.thumbnailPath}
+        blurRadius={BACKDROP_BLUR_RADIUS}
+        style={styles.backdrop}
+      />
       <View style={getFrameStyle(photoFrame)}>
         <StoredImage path={photo.path} label="Photo of the label" style={StyleSheet.absoluteFill} />
         {frames.map((frame, index) => (
@@ -48,6 +54,7 @@ export function LabelPhoto({ photo, frames, photoCount = 1 }: LabelPhotoProps): 
 
 const styles = StyleSheet.create({
   viewport: { overflow: "hidden", borderRadius: radii.card, backgroundColor: darkColors.surface },
+  backdrop: { position: "absolute", inset: 0, opacity: 0.5 },
   outline: {
     position: "absolute",
     top: -4,

@@ -9,7 +9,6 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { createThemedStyles } from "@/styles/theme";
 import { radii, spacing } from "@/styles/tokens";
 
-const DESCRIPTION = "Fills the form from a photo, on this phone";
 const ICON_SIZE = 32;
 
 export function ReadLabelCard({
@@ -23,8 +22,6 @@ export function ReadLabelCard({
   const isLargeText = useIsLargeText();
   return (
     <Touchable
-      aria-label="Read label"
-      accessibilityHint={DESCRIPTION}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
@@ -42,7 +39,7 @@ export function ReadLabelCard({
           Read label
         </AppText>
         <AppText variant="secondary" color="onPrimaryContainer">
-          {DESCRIPTION}
+          Fills the form from a photo, on this phone
         </AppText>
       </View>
     </Touchable>

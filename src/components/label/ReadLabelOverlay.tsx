@@ -1,9 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { BottleFormProps } from "@/components/bottle-form/bottle-form-props";
 import { ModalOverlay } from "@/components/overlay/ModalOverlay";
+import { usePrompts } from "@/contexts/prompt-context";
 import { useBottles } from "@/hooks/use-catalog";
+import { DISCARD_CONFIRMATION } from "@/hooks/use-editor-form";
 import { completeOrigin } from "@/lib/fields/bottle-form-suggestions";
 import { getPhotoFormValues } from "@/lib/fields/bottle-form-values";
 import type { LabelValues } from "@/lib/label/proposals";
@@ -15,10 +17,17 @@ type ReadLabelOverlayProps = BottleFormProps &
   Pick<ReadLabelScreenProps, "firstPhoto" | "pickPhoto" | "onClose">;
 
 /** Shows Read label above the bottle form, which stays mounted and so loses nothing. */
-export function ReadLabelOverlay({ form, ...screenProps }: ReadLabelOverlayProps): ReactNode {
+export function ReadLabelOverlay({
+  form,
+  onClose,
+  ...screenProps
+}: ReadLabelOverlayProps): ReactNode {
+  const { requestConfirmation } = usePrompts();
+  const [isEdited, setIsEdited] = useState(false);
   const bottles = useBottles();
   const { id, sourceBottleId } = useLocalSearchParams();
   const values = form.getValues();
+  // Unless the form edits or copies a bottle, its size starts as the default from Preferences.
   const isSizeDefault = !id && !sourceBottleId && !form.api.getFieldMeta("sizeMl")?.isDirty;
   const enteredValues = {
     ...values,
@@ -32,12 +41,22 @@ export function ReadLabelOverlay({ form, ...screenProps }: ReadLabelOverlayProps
     if (labelValues.distillery)
       form.setValues({ country: completeOrigin(form.getValues(), bottles).country });
     if (values.photoPath === "") form.setValues(getPhotoFormValues(photo));
-    screenProps.onClose();
+    onClose();
+  }
+
+  async function dismissScreen(): Promise<void> {
+    if (!isEdited || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
   }
 
   return (
-    <ModalOverlay label="Read label" onDismiss={screenProps.onClose}>
-      <ReadLabelScreen {...screenProps} enteredValues={enteredValues} onAccept={fillForm} />
+    <ModalOverlay label="Read label" onDismiss={dismissScreen}>
+      <ReadLabelScreen
+        {...screenProps}
+        enteredValues={enteredValues}
+        onEdit={() => setIsEdited(true)}
+        onAccept={fillForm}
+        onClose={dismissScreen}
+      />
     </ModalOverlay>
   );
 }

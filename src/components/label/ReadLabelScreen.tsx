@@ -11,7 +11,7 @@ import {
   UNREADABLE_LABEL_MESSAGE,
   useLabelProposals,
 } from "@/hooks/use-label-proposals";
-import type { LabelValues } from "@/lib/label/proposals";
+import type { LabelValues, Proposal } from "@/lib/label/proposals";
 import type { PhotoSource, PickedPhoto } from "@/lib/services/photo-picker";
 
 import { LabelProgress } from "./LabelProgress";
@@ -26,6 +26,7 @@ export type ReadLabelScreenProps = {
   firstPhoto: PickedPhoto;
   enteredValues: LabelValues;
   pickPhoto: (source: PhotoSource) => Promise<PickedPhoto | undefined>;
+  onEdit: () => void;
   onAccept: (values: LabelValues, frontPhoto: PickedPhoto) => void;
   onClose: () => void;
 };
@@ -34,6 +35,7 @@ export function ReadLabelScreen({
   firstPhoto,
   enteredValues,
   pickPhoto,
+  onEdit,
   onAccept,
   onClose,
 }: ReadLabelScreenProps): ReactNode {
@@ -42,6 +44,11 @@ export function ReadLabelScreen({
   const [menuSide, setMenuSide] = useState<LabelSide>();
   const isUnreadable = !pendingPhoto && proposals.length === 0;
   useAnnouncement(isUnreadable ? UNREADABLE_LABEL_MESSAGE : undefined);
+
+  function editProposal(proposal: Proposal): void {
+    replaceProposal(proposal);
+    onEdit();
+  }
 
   async function scanSide(side: LabelSide, source: PhotoSource): Promise<void> {
     const photo = await pickPhoto(source);
@@ -75,7 +82,7 @@ export function ReadLabelScreen({
         <ProposalReview
           proposals={proposals}
           frontPhoto={frontPhoto}
-          onChange={replaceProposal}
+          onChange={editProposal}
           onScan={setMenuSide}
           onAccept={(values) => onAccept(values, frontPhoto)}
           onClose={onClose}

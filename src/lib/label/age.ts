@@ -5,8 +5,11 @@ import { correctNumberWord, NUMBER_WORDS_SOURCE, parseWholeNumber } from "./numb
 const NUMBER = String.raw`(?<!\d[.,]?)[1-9]\d?(?![.,]?\d)|${NUMBER_WORDS_SOURCE}`;
 const YEARS = String.raw`years?|[yv]e?.rs|yea.s|yrs?|y\.?o\b|ans\b|jahre|anos|anni\b|年`;
 
-const STATEMENT_PATTERN = new RegExp(String.raw`(${NUMBER})[\s·•-]*(?:${YEARS})`, "g");
-const CAPTION_FIRST_PATTERN = new RegExp(String.raw`\baged?\W*(${NUMBER})$`);
+const STATEMENT_PATTERN = new RegExp(
+  String.raw`(${NUMBER})[\s·•-]*(?:(?:long|full|glorious) ?)?(?:${YEARS})`,
+  "g",
+);
+const CAPTION_FIRST_PATTERN = new RegExp(String.raw`(?:\baged?|^years)\W*(${NUMBER})(?: ?old)?$`);
 const NUMBER_LINE_PATTERN = new RegExp(String.raw`^(?:aged)?\W*(?:${NUMBER})[^\w%°]*$`);
 const CAPTION_PATTERN = new RegExp(
   String.raw`^\W*(?:aged?\W*$|(?:aged?\W*)?(?:${YEARS})\W*(?:$|old|in|d.?age))`,

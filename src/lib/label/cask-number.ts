@@ -2,9 +2,9 @@ import { type Finding, type LabelLine, type ScoredFinding, sortByScore } from ".
 import { findNeighbors, type Neighbor } from "./neighbors";
 
 const CASK = String.raw`(?:[cg]as[kr]s?|barrel|butt|hogshead|barrique|puncheon|octave|fass|\bfut)`;
-const NUMBER_SIGN = String.raw`(?:number|nummer|numero|reference|ref|code|id\b|nos\b|n[o0r°]|n\b|#)`;
+const NUMBER_SIGN = String.raw`(?:number|nummer|numero|reference|ref|code|id\b|nos\b|n[o0rq°]|n\b|#)`;
 const CAPTION = String.raw`${CASK}\W{0,3}(?:${NUMBER_SIGN}\W{0,4}){1,2}`;
-const CODE = String.raw`\d+\.\d+(?![.\d])|(?:[a-z]{1,4}[ .-]?)?\d[a-z\d]*(?:[./+-][a-z]{0,2}\d[a-z\d]*|-[a-z]\b)*`;
+const CODE = String.raw`\d+\.\d+(?![.\d])|(?:[a-z]{1,4}[ .-]?)?\d[a-z\d]*(?:(?:[./+&-]| [&+] )[a-z]{0,2}\d[a-z\d]*|-[a-z]\b)*`;
 
 const CAPTIONED_CODE_PATTERN = new RegExp(
   String.raw`${CAPTION}(${CODE})(?![\d.,]* ?(?:%|[cm]l\b))`,
@@ -23,7 +23,7 @@ const OTHER_VALUE_PATTERN =
   /^(\d\d?[./-]){2}\d{2,4}$|^\d\d[./](19|20)\d\d$|\d([cm]l|year|yo|proof|of|st|nd)|^(of|no|lot|rick|dsp|aged?|estd?|alc)/;
 const OTHER_CAPTION_PATTERN =
   /^\D*(bottle|batch|date|distilled|rick|warehouse|outturn|proof|vintage|age\b)\D{0,12}$/;
-const JOINED_CAPTION_PATTERN = /(bottle|distil|batch|date).*/;
+const JOINED_CAPTION_PATTERN = /(bottle|distil|batch|date|aged).*/;
 
 const DIRECTION_SCORES = { right: 10, below: 0.5, above: 0 };
 

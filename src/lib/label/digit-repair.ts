@@ -22,11 +22,14 @@ const NUMBER_CONTEXT_PATTERN = new RegExp(
   "g",
 );
 
-/** Repairs the letters and digits that a recognizer confuses. `text` must be lower case. */
+/** Repairs the usual misreadings in and around numbers. `text` must be lower case. */
 export function repairDigits(text: string): string {
   return text
-    .replace(/(?<=\d[05o] ?[cm])[1i|!](?![a-df-z])/g, "l")
-    .replace(/(?<=(?<![\d.,])(?:35|50|70|75) ?)[cd](?=e?(?![a-z\d]))/g, "cl")
+    .replace(/(?<=(?:^|aged ?)[1-5]) (?=\d ?years)/, "") // "1 2 YEARS"
+    .replace(/(?<=(?<![\d.,])[4-6]\d) ?(?=\d ?% ?(?:vol|alc))/, ".") // "463%VOL"
+    .replace(/(?<=\d[05o] ?[cm])[1i|!](?![a-df-z])/g, "l") // "70c1"
+    .replace(/(?<=7[05]0 ?m)(?=e?(?![a-z]))/, "l") // "700m"
+    .replace(/(?<=(?<![\d.,])(?:35|50|70|75) ?)[cd](?=e?(?![a-z\d]))/g, "cl") // "70d"
     .replace(NUMBER_CONTEXT_PATTERN, (number) =>
       Array.from(number, (character) => DIGITS_BY_LETTER[character] ?? character).join(""),
     );

@@ -11,14 +11,14 @@ const MIN_TITLE_LENGTH = 4;
 
 /** A measurement, a caption, an address or a credit. */
 const SMALL_PRINT_PATTERN =
-  /[%:,@/]|\d ?[cm]l|www|\.com|\b(ltd|inc|by|since|estd?|notes?)\b|matured|(distilled|bottled|aged) ?(in|at|on|by)|(cask|barrel|bottle) ?(n[o0°]|#)|casks$|^new ?zealand$/;
+  /[%:,@/]|\d ?[cm]l|www|\.com|\b(ltd|inc|by|since|estd?|notes?|ref|months)\b|matured|(distilled|bottled|aged) ?(in|at|on|by)|(cask|barrel|bottle|butt|hogshead|fass) ?(n[o0r°]|#)|casks$|^new ?zealand$/;
 const JOB_TITLE_PATTERN = /(manager|founder|distiller|blender|master|maker)$/;
 const SENTENCE_PART_PATTERN = /^[a-z]|( [a-z]+){3}|( [a-z]+){2}$/;
 const AGE_STATEMENT_PATTERN = /(aged ?)?\d+[ -]*(years?|yo\b)([ -]*old)?/i;
 /** Generic words that can end a title, as in "Quarter Cask". */
 const TITLE_ENDING_PATTERN = /^(\d.*|cask|barrel|batch|malts)$/;
 const INCOMPLETE_TITLE_PATTERN =
-  /^(release|edition|selection|collection|series|finish|sherry|loch|glen)$/;
+  /^(release|edition|selection|collection|series|finish|fill|over|sherry|loch|glen)$/;
 
 const NUMBER_PATTERN = /^(\d{2,4}|\d\d?\.\d)$/;
 const FOUNDING_YEAR_PATTERN = /^1[678]\d\d$/;
