@@ -32,7 +32,9 @@ const ProductionApp = loadProductionApp();
 
 async function launchProductionApp() {
   render(<ProductionApp />);
-  await advanceTime(1000);
+  // Android reads the launch URL asynchronously, and nothing shows until the catalog has loaded.
+  await screen.findAllByRole("button");
+  await advanceTime();
 }
 
 async function relaunchProductionApp() {

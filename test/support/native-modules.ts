@@ -6,8 +6,8 @@ import { NativeModules, Platform } from "react-native";
 
 import appConfig from "../../app.json";
 
-export const asyncStorageItems = new Map<string, string>();
-export const secureStoreItems = new Map<string, string>();
+const asyncStorageItems = new Map<string, string>();
+const secureStoreItems = new Map<string, string>();
 
 const isIos = Platform.OS === "ios";
 
@@ -16,11 +16,7 @@ export const protectAppSwitcher = jest.fn();
 
 export const nativeModules = {
   ExponentConstants: { executionEnvironment: "bare", manifest: { ...appConfig.expo, extra: {} } },
-  ExpoCrypto: {
-    randomUUID,
-    getRandomValues: randomFillSync,
-    digest: (algorithm, output, data) => output.set(createHash(algorithm).update(data).digest()),
-  },
+  ExpoIntentLauncher: { startActivity: jest.fn() },
   ExpoLocalAuthentication: {
     hasHardwareAsync: jest.fn(async () => false),
     isEnrolledAsync: jest.fn(async () => false),
@@ -40,18 +36,16 @@ export const nativeModules = {
   BackupExclusion: isIos ? { excludeDirectory: jest.fn(async () => undefined) } : null,
   StoreBilling: { getTransactions: async () => [], addListener: () => ({ remove: jest.fn() }) },
   TextRecognition: { recognizeLines: async () => [] },
-  // A release build has neither.
-  ExpoGo: null,
-  ExpoUpdates: null,
 };
 
-const expoModulesCore = jest.requireMock("expo-modules-core");
+Object.assign(globalThis.expo.modules, nativeModules);
 
-for (const functionName of ["requireNativeModule", "requireOptionalNativeModule"]) {
-  const requirePresetMock = expoModulesCore[functionName];
-  expoModulesCore[functionName] = (moduleName) =>
-    moduleName in nativeModules ? nativeModules[moduleName] : requirePresetMock(moduleName);
-}
+// jest-expo prefers a library's own mock, and this one returns empty ids and digests.
+Object.assign(jest.requireActual("expo-crypto/mocks/ExpoCrypto"), {
+  randomUUID: () => randomUUID(),
+  getRandomValues: (array) => randomFillSync(array),
+  digest: (algorithm, output, data) => output.set(createHash(algorithm).update(data).digest()),
+});
 
 NativeModules.RNCAsyncStorage = {
   getAllKeys: (callback) => callback(null, [...asyncStorageItems.keys()]),
