@@ -1,7 +1,7 @@
 import type { ChunkReader, FilePath, FileStore } from "@/lib/services/file-store";
 
-/** Small enough for Hermes to calculate its CRC-32 within one frame. */
-const CHUNK_BYTES = 256 * 1024;
+/** On Hermes, larger chunks lengthen each slice and leave more memory awaiting collection. */
+const CHUNK_BYTES = 64 * 1024;
 
 export type ChunkSink = (chunk: Uint8Array) => Promise<void>;
 

@@ -155,7 +155,7 @@ describe("content", () => {
 });
 
 describe("streaming", () => {
-  it("writes a large photo in chunks of at most 256 KiB", async () => {
+  it("writes a large photo in chunks of at most 64 KiB", async () => {
     const { services, repository } = await createInstallation({ photoBytes: 8 * MEBIBYTE });
     const chunkLengths = [];
     services.fileStore.openWriter = async () => ({
@@ -165,11 +165,11 @@ describe("streaming", () => {
 
     await createBackup(services, repository);
 
-    expect(Math.max(...chunkLengths)).toBe(256 * 1024);
+    expect(Math.max(...chunkLengths)).toBe(64 * 1024);
   });
 
   it("reports progress up to 100%", async () => {
-    const { services, repository } = await createInstallation({ photoBytes: MEBIBYTE });
+    const { services, repository } = await createInstallation({ photoBytes: 4 * 64 * 1024 });
     const percents = [];
 
     await createBackup(services, repository, {
