@@ -15,7 +15,20 @@ async function runUrlControls(services: DevServices): Promise<void> {
   history.replaceState(null, "", url);
 }
 
+/**
+ * Keeps a covered screen laid out, as a phone does. Under the navigator's `display: none`,
+ * FlashList measures each row as 0 high and mounts all of them.
+ */
+function preserveCoveredScreenLayout(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule(
+    '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }',
+  );
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 export async function startInBrowser(): Promise<void> {
+  preserveCoveredScreenLayout();
   const services = await createBrowserServices();
   await runUrlControls(services);
   registerApp(services);
