@@ -15,3 +15,9 @@ export async function photographLabel() {
 export function getFieldText(label: string) {
   return screen.getByLabelText(label).props.value;
 }
+
+/** Presses Save, and returns the stored bottles. */
+export async function saveBottles({ loadCatalog }) {
+  await pressButton(/^Save (bottle|\d+ bottles)$/);
+  return (await loadCatalog()).bottles;
+}

@@ -65,7 +65,7 @@ export function splitWords(text: string): string[] {
   return tokens.flatMap((token) => splitIntoKnownWords(token) ?? correctToken(token));
 }
 
-export function isGenericWord(word: string): boolean {
+function isGenericWord(word: string): boolean {
   return GENERIC_WORDS.has(word) || GENERIC_FRAGMENT_PATTERN.test(word);
 }
 

@@ -2,14 +2,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { getMediaDirectoryPath, getMediaFileNames } from "@/lib/media/media-paths";
-import { getFieldText, renderAddBottle } from "@test/support/bottle-form";
+import { getFieldText, renderAddBottle, saveBottles } from "@test/support/bottle-form";
 import {
   createBottleFixture,
   createJournalEntryFixture,
   createPhotoFixture,
   createValueEntryFixture,
 } from "@test/support/fixtures";
-import { enterText, pressButton, pressControl, setSliderValue } from "@test/support/interactions";
+import { enterText, pressButton } from "@test/support/interactions";
 import { advanceTime, renderApp } from "@test/support/render-app";
 
 async function renderNamedBottle(options = {}) {
@@ -18,18 +18,9 @@ async function renderNamedBottle(options = {}) {
   return app;
 }
 
-function renderEditBottle(bottle, options = {}) {
-  return renderApp({ bottles: [bottle], initialUrl: `/bottles/${bottle.id}/edit`, ...options });
-}
-
 async function addPhoto() {
   await pressButton("Add photo");
   await pressButton("Take a photo");
-}
-
-async function saveBottles({ loadCatalog }) {
-  await pressButton(/^Save (bottle|\d+ bottles)$/);
-  return (await loadCatalog()).bottles;
 }
 
 describe("Add bottle", () => {
@@ -169,74 +160,6 @@ describe("Add another like this", () => {
     );
     expect(copy.photos).toHaveLength(1);
     expect(fileNames.sort()).toEqual([source, copy].flatMap(getMediaFileNames).sort());
-  });
-});
-
-describe("Edit bottle", () => {
-  it("keeps untouched values exactly, whatever the display units", async () => {
-    const bottle = createBottleFixture({
-      strengthAbv: 400 / 7,
-      sizeMl: 757,
-      status: "open",
-      fillPercent: 100 / 3,
-      notes: "  Indented\n",
-      purchase: { id: "purchase-1", currency: "JPY" },
-      photos: [createPhotoFixture(), createPhotoFixture({ isPrimary: true })],
-    });
-    const app = await renderEditBottle(bottle, {
-      settings: { volumeUnit: "oz", strengthUnit: "proof" },
-    });
-
-    await enterText("Name", "Renamed");
-
-    expect(await saveBottles(app)).toEqual([
-      { ...bottle, name: "Renamed", updatedAt: expect.any(String) },
-    ]);
-  });
-
-  it("removes a cleared value and a removed photo", async () => {
-    const app = await renderEditBottle(
-      createBottleFixture({ age: 15, photos: [createPhotoFixture()] }),
-    );
-
-    await enterText("Age", "");
-    await pressButton("Change photo");
-    await pressButton("Remove photo");
-
-    const [{ age, photos }] = await saveBottles(app);
-    expect({ age, photos }).toEqual({ age: undefined, photos: [] });
-  });
-
-  it("keeps the fill level when Sealed is chosen by mistake", async () => {
-    const app = await renderEditBottle(createBottleFixture({ status: "open", fillPercent: 40 }));
-
-    await pressControl("radio", "Sealed");
-    await pressControl("radio", "Open");
-
-    expect(await saveBottles(app)).toMatchObject([{ fillPercent: 40 }]);
-  });
-
-  it("reveals an error under More details", async () => {
-    await renderEditBottle(createBottleFixture({ status: "open", openedAt: "2031-01-01" }));
-
-    await pressButton("Save bottle");
-
-    expect(screen.getByText("The date can't be in the future.")).toBeVisible();
-  });
-
-  it("reopens a finished bottle at the chosen fill level", async () => {
-    const bottle = createBottleFixture({
-      status: "finished",
-      fillPercent: 0,
-      finishedAt: "2026-12-01",
-    });
-    const app = await renderEditBottle(bottle, { initialUrl: `/bottles/${bottle.id}` });
-
-    await pressButton("Reopen");
-    await setSliderValue("Fill level", 20);
-
-    const [{ status, fillPercent, finishedAt }] = await saveBottles(app);
-    expect({ status, fillPercent, finishedAt }).toEqual({ status: "open", fillPercent: 20 });
   });
 });
 
