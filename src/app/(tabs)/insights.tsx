@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 
-import { TabScreen } from "@/components/navigation/TabScreen";
+import { InsightsScreen } from "@/components/insights/InsightsScreen";
+import { LockedInsights } from "@/components/insights/LockedInsights";
+import { useSetting } from "@/hooks/use-catalog";
 
-// TODO: implement.
 export default function InsightsRoute(): ReactNode {
-  return <TabScreen title="Insights" />;
+  return useSetting("proUnlocked") ? <InsightsScreen /> : <LockedInsights />;
 }

@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ActionButton } from "@/components/ActionButton";
+import { EmptyStateView } from "@/components/EmptyStateView";
+import { IconActionButton } from "@/components/IconActionButton";
+import { IconCircle } from "@/components/IconCircle";
+import { TabScreen } from "@/components/navigation/TabScreen";
+import { useBottles } from "@/hooks/use-catalog";
+import { useOpenReport } from "@/hooks/use-open-report";
+
+import { InsightCards } from "./InsightCards";
+
+export function InsightsScreen(): ReactNode {
+  const bottles = useBottles();
+  const openReport = useOpenReport();
+
+  if (bottles.length === 0) {
+    return (
+      <TabScreen title="Insights">
+        <EmptyStateView
+          illustration={<IconCircle icon="chart-line" size={64} />}
+          title="Nothing to chart yet"
+          message="Add a bottle and give it a value. Your trend and breakdowns start there."
+        >
+          <ActionButton
+            label="Add a bottle"
+            icon="plus"
+            onPress={() => router.navigate("/bottles/new")}
+          />
+        </EmptyStateView>
+      </TabScreen>
+    );
+  }
+  return (
+    <TabScreen
+      title="Insights"
+      actions={
+        <IconActionButton icon="file-pdf-box" label="Valuation report" onPress={openReport} />
+      }
+    >
+      <InsightCards bottles={bottles} />
+    </TabScreen>
+  );
+}

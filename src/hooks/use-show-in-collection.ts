@@ -1,0 +1,13 @@
+import { router } from "expo-router";
+
+import { useCollectionFilterActions } from "@/contexts/collection-filter-context";
+import type { CollectionFilter } from "@/lib/domain/collection-filter";
+
+/** Returns a function that opens the Collection with `filter` in place of any earlier search or filter. */
+export function useShowInCollection(): (filter: Partial<CollectionFilter>) => void {
+  const { resetFilter } = useCollectionFilterActions();
+  return (filter) => {
+    resetFilter({ criteria: [], ...filter });
+    router.navigate("/");
+  };
+}
