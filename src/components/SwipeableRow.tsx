@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
+import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { type AccessibilityProps, View } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -20,6 +20,23 @@ type SwipeableRowProps = PropsWithChildren<{
   actions: readonly RowAction[];
 }>;
 
+/** The one row in the app that is being dragged or is open. */
+let swipedRow: { recordId: string; methods: SwipeableMethods | null } | undefined;
+
+function startSwipe(recordId: string, methods: SwipeableMethods | null): void {
+  if (!isRowSwiped(recordId)) swipedRow?.methods?.close();
+  swipedRow = { recordId, methods };
+}
+
+function endSwipe(recordId: string): void {
+  if (isRowSwiped(recordId)) swipedRow = undefined;
+}
+
+/** A row ignores a press while this is true, because the release of a drag can arrive as one. */
+export function isRowSwiped(recordId: string): boolean {
+  return swipedRow?.recordId === recordId;
+}
+
 /** Returns the props that offer `actions` to screen readers. Put them on the row's main control. */
 export function getAccessibilityActionProps(
   actions: readonly Pick<RowAction, "label" | "onPress">[],
@@ -36,10 +53,15 @@ export function SwipeableRow({ recordId, actions, children }: SwipeableRowProps)
   const styles = useStyles();
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isEnabled = actions.length > 0;
+  // The gesture is rebuilt whenever one of its callbacks changes identity.
+  const handleDragStart = useCallback(() => startSwipe(recordId, swipeableRef.current), [recordId]);
+  const handleClose = useCallback(() => endSwipe(recordId), [recordId]);
 
   useEffect(() => {
     swipeableRef.current?.reset();
-  }, [recordId]);
+    return () => endSwipe(recordId);
+  }, [recordId, isEnabled]);
 
   function renderActions(): ReactNode {
     return (
@@ -67,7 +89,9 @@ export function SwipeableRow({ recordId, actions, children }: SwipeableRowProps)
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
-      enabled={actions.length > 0}
+      enabled={isEnabled}
+      onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableClose={handleClose}
       overshootRight={false}
       renderRightActions={renderActions}
     >

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
+import { AmountText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
 import { type RowAction, SwipeableRow } from "@/components/SwipeableRow";
@@ -19,6 +20,9 @@ import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 import { getBottleControlProps, type SelectableBottleProps } from "./bottle-control";
 import { FillLine } from "./FillLine";
 import { SelectionMark } from "./SelectionMark";
+
+/** At the default text size. With less room, the text wraps below the thumbnail. */
+const MIN_TEXT_WIDTH = 105;
 
 type BottleRowProps = SelectableBottleProps & { onLogDram: (bottle: Bottle) => void };
 
@@ -43,19 +47,22 @@ export const BottleRow = memo(function BottleRow(props: BottleRowProps): ReactNo
   const { bottle, isSelected } = props;
   const styles = useStyles();
   const isStacked = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const formatters = useFormatters();
   const swipeActions = getSwipeActions(props);
   const summary = formatBottleSummary(bottle, formatters);
   const latestValue = getLatestValue(bottle);
   const valueText = latestValue && formatters.formatMoney(latestValue);
   const fillText = `${formatFillPercent(bottle.fillPercent)} full`;
-  const spokenParts = [bottle.name, summary, formatStatusLabel(bottle), fillText, valueText];
+  const spokenParts = [bottle.name, valueText, summary, formatStatusLabel(bottle), fillText];
 
-  const value = valueText !== undefined && <AppText variant="bodyStrong">{valueText}</AppText>;
+  const value = valueText !== undefined && (
+    <AmountText variant="bodyStrong">{valueText}</AmountText>
+  );
   const details = (
     <>
-      <AppText variant="secondary">{summary}</AppText>
       {isStacked && value}
+      <AppText variant="secondary">{summary}</AppText>
       <FillLine bottle={bottle} />
     </>
   );
@@ -70,10 +77,10 @@ export const BottleRow = memo(function BottleRow(props: BottleRowProps): ReactNo
         >
           <View style={styles.columns}>
             <SelectionMark isSelected={isSelected} />
-            {!(isStacked && isSelected !== undefined) && <BottleThumbnail bottle={bottle} />}
-            <View style={styles.text}>
+            <BottleThumbnail bottle={bottle} />
+            <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
               <View style={styles.titleLine}>
-                <AppText variant="heading" style={styles.text}>
+                <AppText variant="heading" style={styles.name}>
                   {bottle.name}
                 </AppText>
                 {!isStacked && value}
@@ -96,7 +103,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.surfaceVariant },
   row: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 10 },
-  columns: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  titleLine: { flexDirection: "row", gap: spacing.sm },
-  text: { flex: 1 },
+  columns: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  // A long amount wraps to its own line instead of narrowing the name.
+  name: { flexGrow: 1, flexBasis: "66%", maxWidth: "100%" },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

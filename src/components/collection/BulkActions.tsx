@@ -7,7 +7,7 @@ import type { BottleSelection } from "@/hooks/use-bottle-selection";
 import { useSetting } from "@/hooks/use-catalog";
 import { useCommitChange } from "@/hooks/use-commit-change";
 import { useOpenReport } from "@/hooks/use-open-report";
-import { unarchiveBottles } from "@/lib/domain/archiving";
+import { useUnarchiveBottles } from "@/hooks/use-unarchive-bottles";
 import { deleteBottles } from "@/lib/domain/bottles";
 import { formatCount } from "@/lib/format/text";
 
@@ -21,6 +21,7 @@ type OpenSheet = { kind: "move" | "archive"; bottleIds: readonly string[] };
 export function BulkActions({ selection }: { selection: BottleSelection }): ReactNode {
   const commitChange = useCommitChange();
   const openReport = useOpenReport();
+  const requestUnarchive = useUnarchiveBottles();
   const defaultCurrency = useSetting("defaultCurrency");
   const isFocused = useIsFocused();
   const { requestConfirmation, showToast } = usePrompts();
@@ -34,7 +35,7 @@ export function BulkActions({ selection }: { selection: BottleSelection }): Reac
   }
 
   async function unarchiveSelection(): Promise<void> {
-    if (await commitChange(unarchiveBottles(bottleIds))) completeAction("unarchived");
+    if (await requestUnarchive(selection.selectedBottles)) completeAction("unarchived");
   }
 
   async function requestDeletion(): Promise<void> {

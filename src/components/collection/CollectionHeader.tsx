@@ -27,7 +27,7 @@ export function CollectionHeader({ children }: PropsWithChildren): ReactNode {
         <TabHeader title="Collection">
           <ActiveCountPill activeBottleCount={totals.activeBottleCount} />
           <IconActionButton
-            icon="book-open-outline"
+            icon="notebook-outline"
             label="Open journal"
             onPress={() => router.navigate("/journal")}
           />

@@ -23,7 +23,9 @@ export const ShelfBottle = memo(function ShelfBottle(props: SelectableBottleProp
   const isOpen = bottle.status === "open" && !bottle.archived;
   return (
     <Touchable
-      aria-label={`${bottle.name}, ${statusLabel}, ${fillText} full`}
+      aria-label={[bottle.name, !isOpen && statusLabel, `${fillText} full`]
+        .filter(Boolean)
+        .join(", ")}
       style={styles.bottle}
       {...getBottleControlProps(props)}
     >

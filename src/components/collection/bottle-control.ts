@@ -1,7 +1,11 @@
 import { router } from "expo-router";
 import type { AccessibilityProps } from "react-native";
 
-import { getAccessibilityActionProps, type RowAction } from "@/components/SwipeableRow";
+import {
+  getAccessibilityActionProps,
+  isRowSwiped,
+  type RowAction,
+} from "@/components/SwipeableRow";
 import type { Bottle } from "@/lib/schemas/bottle";
 
 export type SelectableBottleProps = {
@@ -13,6 +17,10 @@ export type SelectableBottleProps = {
 
 type ControlProps = AccessibilityProps & { onPress: () => void; onLongPress: () => void };
 
+function openBottle(bottleId: string): void {
+  if (!isRowSwiped(bottleId)) router.navigate(`/bottles/${bottleId}`);
+}
+
 /** Makes a Touchable a button that opens the bottle or, in selection mode, its checkbox. */
 export function getBottleControlProps(
   { bottle, isSelected, onToggleSelection }: SelectableBottleProps,
@@ -23,7 +31,7 @@ export function getBottleControlProps(
   return {
     role: isSelecting ? "checkbox" : "button",
     "aria-checked": isSelected,
-    onPress: isSelecting ? toggleSelection : () => router.navigate(`/bottles/${bottle.id}`),
+    onPress: isSelecting ? toggleSelection : () => openBottle(bottle.id),
     onLongPress: toggleSelection,
     ...getAccessibilityActionProps(
       isSelecting ? [] : [...swipeActions, { label: "Select", onPress: toggleSelection }],

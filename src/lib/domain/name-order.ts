@@ -2,24 +2,36 @@ import { normalizeText } from "@/lib/format/text";
 
 type NamedRecord = { id: string; name: string };
 
-const DIGITS_PATTERN = /\d+/g;
 const PADDED_DIGIT_COUNT = 8;
+/** Sorts before every character of a name. */
+const KEY_SEPARATOR = "\0";
+/** Digits, accents and punctuation: the parts of a lower-case name that do not sort as they are. */
+const SPECIAL_TEXT_PATTERN = /[^a-z ]+/g;
 
-function padDigits(digits: string): string {
-  return digits.padStart(PADDED_DIGIT_COUNT, "0");
+function normalizeSpecialText(text: string): string {
+  return normalizeText(text).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, "0"));
 }
 
-/** Keys compare by code unit, because localeCompare can take seconds per thousand on Android. */
-function createSortKey({ id, name }: NamedRecord): string {
-  return `${normalizeText(name).replace(DIGITS_PATTERN, padDigits)}\0${id}`;
-}
-
-/** Returns the indexes of `records` in the order of sortByName. */
+/**
+ * Returns the indexes of `records` in the order of sortByName. It sorts string keys without a
+ * comparator, because localeCompare can take seconds per thousand names on Android.
+ */
 export function getNameOrder(records: readonly NamedRecord[]): number[] {
+  const replacements = new Map<string, string>();
+
+  function getReplacement(text: string): string {
+    const replacement = replacements.get(text) ?? normalizeSpecialText(text);
+    replacements.set(text, replacement);
+    return replacement;
+  }
+
   return records
-    .map((record, index) => ({ key: createSortKey(record), index }))
-    .sort((left, right) => (left.key < right.key ? -1 : 1))
-    .map(({ index }) => index);
+    .map(({ id, name }, index) => {
+      const nameKey = name.toLowerCase().replace(SPECIAL_TEXT_PATTERN, getReplacement);
+      return nameKey + KEY_SEPARATOR + id + KEY_SEPARATOR + index;
+    })
+    .sort()
+    .map((key) => Number(key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1)));
 }
 
 export function applyOrder<TRecord>(
