@@ -45,7 +45,7 @@ testScreenState("attachments", {
     await addPhotos(page, 3);
     await pickDocument(page);
     await getButton(page, "Save document").click();
-    await getButton(page, /^Edit Cadenhead's/).scrollIntoViewIfNeeded();
+    await getButton(page, /^Edit Cadenhead's/).evaluate((button) => button.scrollIntoView());
   },
   mainAction: "Add document",
 });
@@ -62,7 +62,7 @@ testScreenState("document-viewer", {
     await pickDocument(page);
     await clickButtons(page, "Save document", /^Cadenhead's till receipt/);
   },
-  mainAction: "Share",
+  mainAction: "Share or save",
 });
 
 testScreenState("photo-viewer", {

@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { backgroundApp } from "@test/support/app-state";
 import { createBottleFixture, createValueEntryFixture } from "@test/support/fixtures";
 import { enterText, pressButton, pressControl } from "@test/support/interactions";
+import { enterPin, renderUnlockedApp, TEST_PIN } from "@test/support/lock";
 import { advanceTime, renderApp } from "@test/support/render-app";
 
 const bottles = [
@@ -78,4 +80,20 @@ it("keeps the owner's name for a retry after a failure", async () => {
   await pressButton("Create PDF");
 
   expect(pdfPrinter.jobs[1].html).toContain("Owner: Isla Grant");
+});
+
+it("keeps the share sheet closed when the report finishes beneath the lock screen", async () => {
+  const settings = { proUnlocked: true };
+  const { services } = await renderUnlockedApp({ bottles, settings, initialUrl: "/report" });
+  services.pdfPrinter.printToFile = () =>
+    new Promise((resolve) => setTimeout(() => resolve("cache/report.pdf"), 5000));
+  await pressButton(/^Continue/);
+  await pressButton("Create PDF");
+
+  await backgroundApp(61_000);
+  await advanceTime(10_000);
+  await enterPin(TEST_PIN);
+
+  expect(screen.getByRole("heading", { name: "Your report is ready" })).toBeVisible();
+  expect(services.fileExporter.sharedFiles).toEqual([]);
 });

@@ -35,15 +35,15 @@ export function DocumentRow({ document, onOpen, onEdit }: DocumentRowProps): Rea
   ]);
 
   return (
-    <View style={styles.row}>
+    <View style={!isLargeText && styles.row}>
       <Touchable
         aria-label={`${title}, ${description}`}
         accessibilityHint="Opens this document"
         onPress={() => onOpen(document)}
-        style={styles.openButton}
+        style={[styles.openButton, !isLargeText && styles.flexible]}
       >
         {!isLargeText && <IconCircle icon={KIND_ICONS[kind]} size={40} />}
-        <View style={styles.text}>
+        <View style={styles.flexible}>
           <AppText variant="bodyMedium">{title}</AppText>
           <AppText variant="secondary">{description}</AppText>
         </View>
@@ -61,11 +61,10 @@ export function DocumentRow({ document, onOpen, onEdit }: DocumentRowProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginRight: -spacing.sm },
   openButton: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
+  flexible: { flex: 1 },
 });

@@ -39,7 +39,7 @@ export const ReportBottleRow = memo(function ReportBottleRow({
       aria-label={`${bottle.name}, ${details}, ${valueText}`}
       aria-checked={isSelected}
       onPress={() => onChange([bottle], !isSelected)}
-      style={styles.row}
+      style={[styles.row, !isLargeText && styles.centered]}
     >
       <Icon
         name={isSelected ? "check-circle" : "circle-outline"}
@@ -47,12 +47,14 @@ export const ReportBottleRow = memo(function ReportBottleRow({
         color={isSelected ? "primary" : "outline"}
       />
       {!isLargeText && <BottleThumbnail bottle={bottle} />}
-      <View style={[styles.content, !isLargeText && styles.columns]}>
-        <View style={!isLargeText && styles.content}>
-          <AppText variant="heading">{bottle.name}</AppText>
-          <AppText variant="secondary">{details}</AppText>
+      <View style={styles.content}>
+        <AppText variant="heading">{bottle.name}</AppText>
+        <View style={!isLargeText && styles.columns}>
+          <AppText variant="secondary" style={!isLargeText && styles.content}>
+            {details}
+          </AppText>
+          <AppText variant={latestValue ? "bodyStrong" : "secondary"}>{valueText}</AppText>
         </View>
-        <AppText variant={latestValue ? "bodyStrong" : "secondary"}>{valueText}</AppText>
       </View>
     </Touchable>
   );
@@ -61,7 +63,6 @@ export const ReportBottleRow = memo(function ReportBottleRow({
 const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: "row",
-    alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: spacing.sm,
@@ -69,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  centered: { alignItems: "center" },
   content: { flex: 1, rowGap: 2 },
   columns: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
 }));

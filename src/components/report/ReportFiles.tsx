@@ -22,7 +22,7 @@ export function ReportFiles({ paths }: { paths: readonly FilePath[] }): ReactNod
           <AppText variant="bodyStrong" role="heading">
             {paths.length > 1 ? `Part ${index + 1} of ${paths.length}` : "Collection valuation"}
           </AppText>
-          <AppText variant="secondary">{path.split("/").at(-1)}</AppText>
+          {!isLargeText && <AppText variant="secondary">{path.split("/").at(-1)}</AppText>}
         </View>
       </View>
       <ExportFileActions path={path} mimeType={PDF_MIME_TYPE} />
