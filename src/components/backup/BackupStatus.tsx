@@ -8,6 +8,7 @@ import { describeFailure } from "@/lib/backup/failure-text";
 import { CreatedBackupCard } from "./CreatedBackupCard";
 import { LastBackupCard } from "./LastBackupCard";
 import { MissingFilesNotice } from "./MissingFilesNotice";
+import { ScrollTarget } from "./ScrollTarget";
 import { TransferProgressCard } from "./TransferProgressCard";
 
 /** The running backup, the finished one, or else the date of the last one. */
@@ -17,13 +18,15 @@ export function BackupStatus(): ReactNode {
 
   if (isRunning) {
     return (
-      <TransferProgressCard
-        icon="archive-arrow-up-outline"
-        title="Backing up"
-        hint="You can keep using the app."
-        progress={progress}
-        onCancel={cancelTransfer}
-      />
+      <ScrollTarget>
+        <TransferProgressCard
+          icon="archive-arrow-up-outline"
+          title="Backing up"
+          hint="You can keep using the app."
+          progress={progress}
+          onCancel={cancelTransfer}
+        />
+      </ScrollTarget>
     );
   }
   if (createdBackup) {

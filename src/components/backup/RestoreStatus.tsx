@@ -1,11 +1,10 @@
-import { type ReactNode, useContext, useRef } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
 
 import { NoticeBanner } from "@/components/NoticeBanner";
-import { ScrollToViewContext } from "@/contexts/container-context";
 import type { Restore } from "@/hooks/use-restore";
 import { describeFailure } from "@/lib/backup/failure-text";
 
+import { ScrollTarget } from "./ScrollTarget";
 import { TransferProgressCard } from "./TransferProgressCard";
 
 type RestoreStatusProps = {
@@ -44,12 +43,11 @@ function RestoreStatusContent({
 
 /** The progress or failure of a restore. It scrolls into view when it appears. */
 export function RestoreStatus(props: RestoreStatusProps): ReactNode {
-  const viewRef = useRef<View>(null);
-  const scrollToView = useContext(ScrollToViewContext);
-  if (!props.restore.progress && !props.restore.error) return null;
+  const { progress, error } = props.restore;
+  if (!progress && !error) return null;
   return (
-    <View ref={viewRef} onLayout={() => viewRef.current && scrollToView?.(viewRef.current)}>
+    <ScrollTarget key={error ? "failure" : "progress"}>
       <RestoreStatusContent {...props} />
-    </View>
+    </ScrollTarget>
   );
 }
