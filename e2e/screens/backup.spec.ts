@@ -15,7 +15,7 @@ function startBackup(page) {
   return getButton(page, "Back up now").click();
 }
 
-/** Makes every SHA-256 digest after the first `digestCount` hang, which holds a backup midway. */
+/** Makes every SHA-256 digest after the first `digestCount` hang, which halts a transfer. */
 function stallHashing(page, digestCount) {
   return page.evaluate((remainingCount) => {
     const digest = crypto.subtle.digest.bind(crypto.subtle);
@@ -29,11 +29,12 @@ function stallHashing(page, digestCount) {
 testScreenState("backup", { url, mainAction: "Back up now" });
 
 testScreenState("backup-running", {
-  url: "/backup?sample=5000",
+  url: "/more?sample=5000",
   prepare: async (page) => {
+    await getButton(page, /^Backup and restore/).click();
     await stallHashing(page, 8);
     await startBackup(page);
-    await page.getByText(/^(8\.[89]|9)\sMB of/m).waitFor();
+    await page.getByText(/\b(8\.[89]|9)\sMB of/).waitFor();
   },
   mainAction: "Cancel",
 });
@@ -53,6 +54,15 @@ testScreenState("backup-no-space", {
     await page.getByText("Not enough space for the backup").waitFor();
   },
   mainAction: "Back up now",
+});
+
+testScreenState("restore-checking", {
+  url,
+  prepare: async (page) => {
+    await stallHashing(page, 0);
+    await chooseBackup(page);
+  },
+  mainAction: "Cancel",
 });
 
 testScreenState("restore-damaged", {
