@@ -28,7 +28,7 @@ export type SpreadsheetPicker = {
 };
 
 export function useSpreadsheetPicker(): SpreadsheetPicker {
-  const { filePicker, fileStore } = useServices();
+  const { cryptoProvider, filePicker, fileStore } = useServices();
   const [spreadsheet, setSpreadsheet] = useState<OpenedSpreadsheet>();
 
   async function openSpreadsheet(): Promise<void> {
@@ -42,7 +42,7 @@ export function useSpreadsheetPicker(): SpreadsheetPicker {
     await waitForBusyState();
     const sheets = readSpreadsheet(bytes);
     const proposedMapping = proposeMapping(findBottleTable(sheets));
-    setSpreadsheet({ id: path, fileName: name, sheets, proposedMapping });
+    setSpreadsheet({ id: cryptoProvider.createId(), fileName: name, sheets, proposedMapping });
   }
 
   const { mutate, isPending, error } = useMutation({ mutationFn: openSpreadsheet });

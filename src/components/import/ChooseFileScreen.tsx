@@ -21,13 +21,12 @@ export function ChooseFileScreen({
   isBusy,
   errorMessage,
 }: Omit<SpreadsheetPicker, "spreadsheet">): ReactNode {
-  const idleLabel = errorMessage ? "Choose another file" : "Choose a file";
   return (
     <StackScreen
       title="Import spreadsheet"
       footer={
         <ActionButton
-          label={isBusy ? "Reading your file" : idleLabel}
+          label={isBusy ? "Reading your file" : "Choose a file"}
           icon="folder-open-outline"
           isBusy={isBusy}
           onPress={pickSpreadsheet}
@@ -40,7 +39,7 @@ export function ChooseFileScreen({
       <EmptyStateView
         illustration={<SpreadsheetArtwork bottles={ILLUSTRATED_BOTTLES} />}
         title="Bring your list as it is"
-        message="There's no template to fill in. You'll see how each column is read before anything is added."
+        message="No template needed. You'll see how each column is read before anything is added."
       />
       <AppText variant="secondary" isCentered>
         Reads Excel, CSV, TSV and OpenDocument files, and exports from Whiskybase and CellarTracker.

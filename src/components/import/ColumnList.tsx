@@ -35,13 +35,15 @@ export function ColumnList({ draft }: { draft: LoadedImportDraft }): ReactNode {
         {mapping.fields.map((field, index) => {
           const isSampleCurrent =
             preview.mapping.table === mapping.table && preview.mapping.fields[index] === field;
+          const sample = isSampleCurrent ? samples[index] : undefined;
+          if (sample?.kind === "empty" && !mapping.table.headers[index]) return null;
           return (
             <ColumnRow
               key={index}
               columnIndex={index}
               title={formatColumnTitle(mapping.table, index)}
               field={field}
-              sample={isSampleCurrent ? samples[index] : undefined}
+              sample={sample}
               onEdit={setEditedIndex}
             />
           );

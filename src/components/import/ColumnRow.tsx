@@ -29,7 +29,10 @@ export const ColumnRow = memo(function ColumnRow({
     <View style={[styles.container, !isStacked && styles.row]}>
       <View accessible style={!isStacked && styles.text}>
         <AppText variant="bodyMedium">{title}</AppText>
-        <AppText variant="secondary" color={sample?.isError ? "error" : "onSurfaceVariant"}>
+        <AppText
+          variant="secondary"
+          color={sample?.kind === "error" ? "error" : "onSurfaceVariant"}
+        >
           {sample?.text ?? "Reading…"}
         </AppText>
       </View>

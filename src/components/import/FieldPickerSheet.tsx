@@ -44,7 +44,7 @@ export function FieldPickerSheet({
     <BottomSheet
       controller={controller}
       title={`Import “${columnTitle}” as`}
-      subtitle="Several columns can make up the name or the notes."
+      subtitle="Name and Notes can take several columns."
     >
       <ChipRow>{renderChip("skip")}</ChipRow>
       {FIELD_GROUPS.map(({ title, fields }) => (

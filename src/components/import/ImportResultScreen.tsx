@@ -65,6 +65,7 @@ export function ImportResultScreen({
         <NoticeBanner
           kind="info"
           title={`${formatCount(rejectedRows.length, "row")} left out`}
+          message="You can fix your file and import it again."
           action={{ label: "See why", onPress: () => setIsReviewOpen(true) }}
         />
       )}

@@ -80,9 +80,8 @@ export function ImportSourceCard({ spreadsheet, picker, draft }: ImportSourceCar
   return (
     <>
       <SpreadsheetFileCard
-        title={fileName}
+        title={joinDetails([fileName, hasSeveralSheets && sheet.name])}
         details={joinDetails([
-          hasSeveralSheets && sheet.name,
           formatCount(rows.length, "row"),
           headerRowNumber === null ? "no headings" : `headings on row ${headerRowNumber}`,
         ])}

@@ -25,9 +25,11 @@ export function SpreadsheetFileCard({
   const isStacked = useIsLargeText();
   return (
     <Card style={isStacked ? styles.column : styles.row}>
-      <View style={styles.icon}>
-        {isBusy ? <Spinner /> : <Icon name="file-table-outline" size={28} color="primary" />}
-      </View>
+      {(!isStacked || isBusy) && (
+        <View style={styles.icon}>
+          {isBusy ? <Spinner /> : <Icon name="file-table-outline" size={28} color="primary" />}
+        </View>
+      )}
       <View style={isStacked ? styles.stackedText : styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="secondary">{details}</AppText>

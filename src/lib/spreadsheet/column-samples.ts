@@ -13,7 +13,7 @@ import { toMoney } from "./rows/row-money";
 import { getColumnCell } from "./rows/row-reader";
 import { getCellText } from "./sheet";
 
-export type ColumnSample = { text: string; isError: boolean };
+export type ColumnSample = { text: string; kind: "value" | "error" | "empty" };
 
 type SampleOptions = { formatters: Formatters; assumedCurrency: string };
 
@@ -29,7 +29,8 @@ function formatValue(
   if (isDateField(field)) return formatDate(String(value));
   if (isAmountField(field)) {
     const amount = row.amounts[field];
-    return amount && formatters.formatMoney(toMoney(amount, assumedCurrency));
+    const suffix = field === "salePrice" && row.details.archived ? ", archived" : "";
+    return amount && formatters.formatMoney(toMoney(amount, assumedCurrency)) + suffix;
   }
   switch (field) {
     case "age":
@@ -65,17 +66,20 @@ export function getColumnSample(
   const tableRow = table.rows.find(
     ({ cells }) => cells[columnIndex] && getValueText(cells[columnIndex]),
   );
-  if (!tableRow) return { text: "Empty", isError: false };
+  if (!tableRow) return { text: "Empty", kind: "empty" };
 
   const cellText = formatExcerpt(getCellText(tableRow.cells[columnIndex]));
   const column = columns.find(({ index }) => index === columnIndex);
   const row = column && rows.find(({ rowNumber }) => rowNumber === tableRow.rowNumber);
-  if (!column || !row) return { text: cellText, isError: false };
+  if (!column || !row) return { text: cellText, kind: "value" };
 
   const result = readCell(getColumnCell(tableRow, column, columns), { ...column, today });
   if ("reason" in result) {
-    return { text: `${cellText} → ${result.reason}`, isError: column.field !== "category" };
+    return {
+      text: `${cellText} → ${result.reason}`,
+      kind: column.field === "category" ? "value" : "error",
+    };
   }
   const valueText = formatValue(result.value, column, row, options) ?? cellText;
-  return { text: valueText === cellText ? cellText : `${cellText} → ${valueText}`, isError: false };
+  return { text: valueText === cellText ? cellText : `${cellText} → ${valueText}`, kind: "value" };
 }

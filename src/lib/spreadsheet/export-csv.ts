@@ -7,7 +7,7 @@ import { normalizeText } from "@/lib/format/text";
 import type { Bottle } from "@/lib/schemas/bottle";
 
 import { EXPORT_COLUMNS, EXPORT_HEADERS } from "./export-columns";
-import { forEachInSlices } from "./scheduling";
+import { forEachBatch } from "./scheduling";
 
 /** Without it, Excel reads the file as Windows-1252. */
 const BYTE_ORDER_MARK = "\ufeff";
@@ -39,9 +39,10 @@ export async function exportCsv(
     delimiter: decimalMark === "," ? ";" : ",",
     quotes: (cell: string) => /[;\t]/.test(cell),
   };
-  const lines = [Papa.unparse([EXPORT_HEADERS], options)];
-  await forEachInSlices(sortByName(bottles), createTimeSlicer(signal), (bottle) => {
-    lines.push(Papa.unparse([getCells(bottle, decimalMark)], options));
+  const chunks = [Papa.unparse([EXPORT_HEADERS], options)];
+  await forEachBatch(sortByName(bottles), createTimeSlicer(signal), (batch) => {
+    const rows = batch.map((bottle) => getCells(bottle, decimalMark));
+    chunks.push(Papa.unparse(rows, options));
   });
-  return new TextEncoder().encode(`${BYTE_ORDER_MARK}${lines.join("\r\n")}\r\n`);
+  return new TextEncoder().encode(`${BYTE_ORDER_MARK}${chunks.join("\r\n")}\r\n`);
 }

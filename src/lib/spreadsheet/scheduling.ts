@@ -11,13 +11,22 @@ export function waitForBusyState(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, BUSY_STATE_DELAY_MS));
 }
 
-export async function forEachInSlices<TItem>(
+/** Visits `items` a few at a time, and lets the app render in between. */
+export async function forEachBatch<TItem>(
+  items: readonly TItem[],
+  yieldIfDue: YieldIfDue,
+  visitBatch: (batch: TItem[]) => void,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    visitBatch(items.slice(startIndex, startIndex + BATCH_SIZE));
+    await yieldIfDue();
+  }
+}
+
+export function forEachInSlices<TItem>(
   items: readonly TItem[],
   yieldIfDue: YieldIfDue,
   visitItem: (item: TItem) => void,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    items.slice(startIndex, startIndex + BATCH_SIZE).forEach(visitItem);
-    await yieldIfDue();
-  }
+  return forEachBatch(items, yieldIfDue, (batch) => batch.forEach(visitItem));
 }

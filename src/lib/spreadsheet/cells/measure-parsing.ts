@@ -24,7 +24,7 @@ const NO_AGE_STATEMENT = /^(nas|nv|noage(statement|stated)?|oa|ohne(alter|alters
 const FRACTION = /^(\d+(?:[.,]\d+)?) ?(?:[/⁄]|out of|von) ?(\d+)(?: (?:full|left|voll))?$/i;
 
 const parseSizeKeyword = createKeywordParser([
-  [50, "mini miniature miniatur"],
+  [50, "mini miniature miniatur nip airplane"],
   [750, "fifth"],
   [1000, "litre liter"],
   [1500, "magnum"],

@@ -31,7 +31,8 @@ function parseRows(text: string, delimiter: string, rowCount: number): Papa.Pars
 /** papaparse's own guess fails on title rows and decimal commas, so known headers decide first. */
 function detectDelimiter(sample: string): string {
   const delimiter = findBest(DELIMITERS, (candidate) => {
-    const rows = parseRows(sample, candidate, SAMPLE_ROW_COUNT).data.filter((row) => row.join(""));
+    const { data } = parseRows(sample, candidate, SAMPLE_ROW_COUNT);
+    const rows = data.filter((cells) => cells.join(candidate) !== "");
     const splitRowCount = rows.filter((cells) => cells.length > 1).length;
     const headerCount = Math.max(1, ...rows.map(countKnownHeaders));
     return [headerCount, splitRowCount * 2 >= rows.length ? splitRowCount : 0];

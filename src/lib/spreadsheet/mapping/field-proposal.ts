@@ -80,6 +80,14 @@ function guessNameColumn(columns: readonly Candidate[]): Candidate | undefined {
   ]);
 }
 
+/** Returns whether the names leave out the distillery, as "16 Year Old" does. */
+function areNamesPartial(names: readonly string[], distilleries: readonly string[]): boolean {
+  const hasAgeStatement = names.some((name) => fitsField([name], "age"));
+  const lacksDistillery = (name: string): boolean =>
+    !distilleries.some((text) => name.includes(text));
+  return names.length === 0 || (hasAgeStatement && isTypical(names, lacksDistillery));
+}
+
 function chooseNameColumns(columns: Candidate[]): void {
   const nameColumns = columns.filter(({ field }) => field === "name");
   const mainColumns = nameColumns.filter(({ header }) => getNamePosition(header) === "main");
@@ -87,10 +95,10 @@ function chooseNameColumns(columns: Candidate[]): void {
   for (const column of mainColumns) if (column !== mainColumn) column.field = "skip";
 
   const prefixColumn = nameColumns.find(({ header }) => getNamePosition(header) === "prefix");
-  if (mainColumn?.samples.length || prefixColumn?.samples.length) return;
-
-  // "Lagavulin" beside "16 Year Old" is both the distillery and the start of the name.
   const distilleryColumn = columns.find(({ field }) => field === "distillery");
+  if (prefixColumn?.samples.length) return;
+  if (!areNamesPartial(mainColumn?.samples ?? [], distilleryColumn?.samples ?? [])) return;
+
   const guessedColumn = guessNameColumn(columns);
   if (distilleryColumn?.samples.length) distilleryColumn.field = "distilleryAndName";
   else if (guessedColumn && !nameColumns.some(({ samples }) => samples.length > 0)) {
@@ -103,7 +111,7 @@ export function proposeFields(table: Table): ImportField[] {
   const columns = matchColumns(table);
   pairCurrencyColumns(columns);
   resolveConflicts(columns);
-  chooseNameColumns(columns);
+  if (!table.isOwnExport) chooseNameColumns(columns);
 
   if (table.headerRowNumber === null) {
     const isAvailable = (field: MappedField): boolean =>

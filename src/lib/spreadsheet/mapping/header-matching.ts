@@ -10,6 +10,7 @@ import type { MappedField } from "./import-fields";
 export type HeaderMatch = { alias: string; fields: readonly MappedField[]; rank: number };
 
 const MAX_HEADER_LENGTH = 60;
+const PERCENT_HEADER = /^(?=.*%)\W*(vol(umen?)?)?\W*$/i;
 const UNIT_WORD = /^(ml|cl|l|oz|litres?|liters?|years?|yrs|jahren?|vol|abv|percent|pct|in|each)$/;
 const QUALIFIER = /^(bottle|whiske?y|product|my|current|meine?|flaschen)|(name|perbottle)$/g;
 
@@ -42,7 +43,7 @@ function findAlias(header: string): HeaderMatch | undefined {
 /** Matches the whole header, or else its part before a bracket or slash: "Distillery / Bottler". */
 export function matchHeader(header: string): HeaderMatch | undefined {
   if (header === "" || header.length > MAX_HEADER_LENGTH) return undefined;
-  if (header.trim() === "%") return MATCHES_BY_ALIAS.get("percent");
+  if (PERCENT_HEADER.test(header)) return MATCHES_BY_ALIAS.get("percent");
   return findAlias(header) ?? findAlias(header.replace(/[(（[/][^]*/, ""));
 }
 

@@ -32,6 +32,7 @@ function hasOnlySums({ values, errors, noteLines }: RowContent): boolean {
 
 function isTotalRow(row: TableRow, content: RowContent, { sheet }: Table): boolean {
   const { name, category } = content.values;
+  // A total has no category, so a bottle that is named "Total" survives an export.
   if (category !== undefined) return false;
   if (name !== undefined && !isNumericCell(name)) {
     return TOTAL_LABEL.test(name) || (GROUP_TOTAL_LABEL.test(name) && hasOnlySums(content));
