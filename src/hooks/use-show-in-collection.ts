@@ -7,6 +7,7 @@ import type { CollectionFilter } from "@/lib/domain/collection-filter";
 export function useShowInCollection(): (filter: Partial<CollectionFilter>) => void {
   const { resetFilter } = useCollectionFilterActions();
   return (filter) => {
+    // A new criteria array, even an empty one, scrolls the Collection back to its header.
     resetFilter({ criteria: [], ...filter });
     router.navigate("/");
   };

@@ -4,7 +4,7 @@ import * as bottleControl from "@/components/collection/bottle-control";
 import * as nameOrder from "@/lib/domain/name-order";
 import * as tokenizer from "@/lib/domain/search/tokenizer";
 import { createBackupBytes } from "@test/support/backups";
-import { getBottleControl, getListedNames, runAccessibilityAction } from "@test/support/collection";
+import { getBottleControl, getListedNames, pourDefaultDram } from "@test/support/collection";
 import {
   createBottleFixture,
   createBottleFixtures,
@@ -38,11 +38,6 @@ function renderCollection(overrides) {
     wishlist: [createWishItemFixture({ name: "Lagavulin 21" })],
     ...overrides,
   });
-}
-
-async function pourDefaultDram(name) {
-  await runAccessibilityAction(getBottleControl(name), "Log dram");
-  await pressButton("Pour 30 ml");
 }
 
 describe("header", () => {
@@ -90,6 +85,17 @@ describe("rows", () => {
     expect(getBottleControl("Lagavulin 16")).toHaveTextContent(
       "Lagavulin 16£50Single malt · 16 yearsOpen62%",
     );
+  });
+
+  it("shows the purchase date while the list is sorted by it", async () => {
+    await renderApp({
+      bottles: [
+        createBottleFixture({ purchase: { id: "purchase", currency: "GBP", date: "2025-03-14" } }),
+      ],
+      settings: { collectionSort: { key: "purchaseDate", direction: "descending" } },
+    });
+
+    expect(screen.getByText("Bought 14 Mar 2025")).toBeVisible();
   });
 
   it("offers Edit, but no dram, for a finished bottle", async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { getListedNames, runAccessibilityAction } from "@test/support/collection";
+import * as valueTrend from "@/lib/domain/value-trend";
+import { getListedNames, pourDefaultDram, runAccessibilityAction } from "@test/support/collection";
 import {
   createBottleFixture,
   createJournalEntryFixture,
@@ -61,6 +62,14 @@ describe("on the free tier", () => {
   });
 });
 
+it("opens the valuation report", async () => {
+  const { getPathname } = await renderInsights();
+
+  await pressButton("Valuation report");
+
+  expect(getPathname()).toBe("/report");
+});
+
 describe("the trend", () => {
   it("shows the gain of the bottles that have a price", async () => {
     await renderInsights();
@@ -95,6 +104,18 @@ describe("the trend", () => {
 
     expect(screen.getByLabelText("Your values · 1 bottle: €58")).toBeVisible();
     expect(screen.getByText(/^Your trend starts here/)).toBeVisible();
+  });
+
+  it("is not recomputed after a dram until the tab is shown again", async () => {
+    await renderInsights();
+    await pressControl("tab", "Collection");
+    const calculateValueTrend = jest.spyOn(valueTrend, "calculateValueTrend");
+
+    await pourDefaultDram("Bowmore 18");
+    expect(calculateValueTrend).not.toHaveBeenCalled();
+
+    await pressControl("tab", "Insights");
+    expect(screen.getByRole("button", { name: "2 open" })).toBeVisible();
   });
 
   it("gives way to a prompt, above the counts, while there are no values", async () => {

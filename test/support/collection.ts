@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { pressButton } from "./interactions";
 import { advanceTime } from "./render-app";
 
 /** The accessible name of a row, and of a bottle on a shelf, is "name, ..., 62% full". */
@@ -31,4 +32,9 @@ export async function longPressBottle(name: string) {
 export async function runAccessibilityAction(element, actionName: string) {
   fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
   await advanceTime();
+}
+
+export async function pourDefaultDram(name: string) {
+  await runAccessibilityAction(getBottleControl(name), "Log dram");
+  await pressButton("Pour 30 ml");
 }

@@ -7,10 +7,7 @@ import { CollectionFilterProvider } from "@/contexts/collection-filter-context";
 export default function TabsLayout(): ReactNode {
   return (
     <CollectionFilterProvider>
-      <Tabs
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
-        tabBar={(props) => <TabBar {...props} />}
-      />
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
     </CollectionFilterProvider>
   );
 }

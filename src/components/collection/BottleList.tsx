@@ -39,6 +39,7 @@ export function BottleList({
 }: BottleListProps): ReactNode {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const isShelfView = useSetting("collectionView") === "shelf";
+  const sortKey = useSetting("collectionSort").key;
   const shelfCapacity = useShelfCapacity();
   const { criteria } = useCollectionFilter();
   const items = useMemo<readonly ListItem[]>(
@@ -58,6 +59,7 @@ export function BottleList({
     ) : (
       <BottleRow
         bottle={item}
+        sortKey={sortKey}
         isSelected={selectedIds?.has(item.id)}
         onToggleSelection={onToggleSelection}
         onLogDram={onLogDram}

@@ -9,6 +9,7 @@ import { type RowAction, SwipeableRow } from "@/components/SwipeableRow";
 import { Touchable } from "@/components/Touchable";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import type { CollectionSort } from "@/lib/domain/bottle-sorter";
 import { canLogDram } from "@/lib/domain/drams";
 import { getLatestValue } from "@/lib/domain/valuation";
 import { formatBottleSummary, formatStatusLabel } from "@/lib/format/bottle-text";
@@ -20,11 +21,15 @@ import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 import { getBottleControlProps, type SelectableBottleProps } from "./bottle-control";
 import { FillLine } from "./FillLine";
 import { SelectionMark } from "./SelectionMark";
+import { formatSortDetail } from "./sort-detail";
 
 /** At the default text size. With less room, the text wraps below the thumbnail. */
 const MIN_TEXT_WIDTH = 105;
 
-type BottleRowProps = SelectableBottleProps & { onLogDram: (bottle: Bottle) => void };
+type BottleRowProps = SelectableBottleProps & {
+  sortKey: CollectionSort["key"];
+  onLogDram: (bottle: Bottle) => void;
+};
 
 function getSwipeActions({ bottle, isSelected, onLogDram }: BottleRowProps): RowAction[] {
   if (isSelected !== undefined) return [];
@@ -44,17 +49,25 @@ function getSwipeActions({ bottle, isSelected, onLogDram }: BottleRowProps): Row
 }
 
 export const BottleRow = memo(function BottleRow(props: BottleRowProps): ReactNode {
-  const { bottle, isSelected } = props;
+  const { bottle, isSelected, sortKey } = props;
   const styles = useStyles();
   const isStacked = useIsLargeText();
   const { fontScale } = useWindowDimensions();
   const formatters = useFormatters();
   const swipeActions = getSwipeActions(props);
   const summary = formatBottleSummary(bottle, formatters);
+  const sortDetail = formatSortDetail(bottle, sortKey);
   const latestValue = getLatestValue(bottle);
   const valueText = latestValue && formatters.formatMoney(latestValue);
   const fillText = `${formatFillPercent(bottle.fillPercent)} full`;
-  const spokenParts = [bottle.name, valueText, summary, formatStatusLabel(bottle), fillText];
+  const spokenParts = [
+    bottle.name,
+    valueText,
+    summary,
+    sortDetail,
+    formatStatusLabel(bottle),
+    fillText,
+  ];
 
   const value = valueText !== undefined && (
     <AmountText variant="bodyStrong">{valueText}</AmountText>
@@ -63,6 +76,7 @@ export const BottleRow = memo(function BottleRow(props: BottleRowProps): ReactNo
     <>
       {isStacked && value}
       <AppText variant="secondary">{summary}</AppText>
+      {sortDetail !== undefined && <AppText variant="secondaryMedium">{sortDetail}</AppText>}
       <FillLine bottle={bottle} />
     </>
   );

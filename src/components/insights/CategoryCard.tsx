@@ -39,6 +39,8 @@ export function CategoryCard({ activeBottles, currency }: CategoryCardProps): Re
 
   const hasValues = entries.some((entry) => getMeasuredAmount(entry, "value") > 0);
   const measure = hasValues ? chosenMeasure : "count";
+  const centerText =
+    measure === "value" && currency ? currency : formatInteger(activeBottles.length);
   const slices = entries.map((entry, index) => ({
     ...entry,
     color: CHART_SERIES_COLORS[index] ?? CHART_SERIES_COLORS[0],
@@ -49,8 +51,8 @@ export function CategoryCard({ activeBottles, currency }: CategoryCardProps): Re
     <Card title="By category">
       <View style={[styles.content, !isStacked && styles.columns]}>
         <DonutChart slices={slices}>
-          <AppText variant="title" maxFontSizeMultiplier={1}>
-            {measure === "count" ? formatInteger(activeBottles.length) : currency}
+          <AppText variant={centerText.length > 3 ? "heading" : "title"} maxFontSizeMultiplier={1}>
+            {centerText}
           </AppText>
         </DonutChart>
         <View style={[styles.legend, !isStacked && styles.legendColumn]}>
@@ -80,6 +82,6 @@ export function CategoryCard({ activeBottles, currency }: CategoryCardProps): Re
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   columns: { flexDirection: "row", alignItems: "center" },
-  legend: { marginVertical: -spacing.sm },
+  legend: { marginTop: -spacing.sm },
   legendColumn: { flex: 1 },
 });

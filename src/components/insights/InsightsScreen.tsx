@@ -7,12 +7,14 @@ import { IconActionButton } from "@/components/IconActionButton";
 import { IconCircle } from "@/components/IconCircle";
 import { TabScreen } from "@/components/navigation/TabScreen";
 import { useBottles } from "@/hooks/use-catalog";
+import { useLastFocusedValue } from "@/hooks/use-last-focused-value";
 import { useOpenReport } from "@/hooks/use-open-report";
 
 import { InsightCards } from "./InsightCards";
 
 export function InsightsScreen(): ReactNode {
-  const bottles = useBottles();
+  // The tab stays mounted, and would otherwise recompute every card after a change elsewhere.
+  const bottles = useLastFocusedValue(useBottles());
   const openReport = useOpenReport();
 
   if (bottles.length === 0) {

@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { TrendPoint } from "@/lib/domain/value-trend";
 import { formatCompactMoney } from "@/lib/format/compact-money";
 import { formatMonth } from "@/lib/format/months";
@@ -13,6 +12,8 @@ import { PLOT_HEIGHT, PLOT_INSET, type TrendGeometry } from "./trend-geometry";
 
 const LABEL_HEIGHT = 2 * PLOT_INSET;
 const MONTH_LABEL_WIDTH = 80;
+const MIN_WIDTH_FOR_INNER_LABELS = 240;
+const MAX_FULLY_LABELLED_POINT_COUNT = 6;
 const MONTHS_PER_YEAR = 12;
 
 /** Its size is capped, because the figure above the chart gives any month at full size. */
@@ -50,14 +51,17 @@ export function AmountAxis({
 
 /** Returns the indexes to label between the first and the last: all if they are few, or else two. */
 function getInnerLabelIndexes(pointCount: number): number[] {
-  if (pointCount <= 6) return [1, 2, 3, 4].filter((index) => index < pointCount - 1);
+  if (pointCount <= MAX_FULLY_LABELLED_POINT_COUNT) {
+    return Array.from({ length: pointCount }, (_, index) => index).slice(1, -1);
+  }
   return [1 / 3, 2 / 3].map((fraction) => Math.round(fraction * (pointCount - 1)));
 }
 
-type MonthAxisProps = { geometry: TrendGeometry; points: readonly TrendPoint[] };
+type MonthAxisProps = { geometry: TrendGeometry; points: readonly TrendPoint[]; width: number };
 
-export function MonthAxis({ geometry, points }: MonthAxisProps): ReactNode {
-  const innerIndexes = useIsLargeText() ? [] : getInnerLabelIndexes(points.length);
+export function MonthAxis({ geometry, points, width }: MonthAxisProps): ReactNode {
+  const isNarrow = width / useWindowDimensions().fontScale < MIN_WIDTH_FOR_INNER_LABELS;
+  const innerIndexes = isNarrow ? [] : getInnerLabelIndexes(points.length);
   const isSingleMonth = points.length === 1;
   const pattern = isSingleMonth || points.length > MONTHS_PER_YEAR ? "MMM yyyy" : "MMM";
 

@@ -63,7 +63,7 @@ export function TrendChart({ points, selectedPoint, onSelectMonth }: TrendChartP
         style={styles.plot}
       >
         <TrendPlot geometry={geometry} width={width} markerIndex={selectedIndex} />
-        <MonthAxis geometry={geometry} points={points} />
+        <MonthAxis geometry={geometry} points={points} width={width} />
       </View>
     </View>
   );

@@ -21,8 +21,8 @@ const createValue = (amount, currency = "GBP") => ({
 const createPurchase = (date) => ({ purchase: { id: "purchase", currency: "GBP", date } });
 const createRating = (rating) => ({ journalEntries: [createJournalEntryFixture({ rating })] });
 
-function sortNames(bottleFields, sort = NAME_SORT, sorter = new BottleSorter()) {
-  return sorter.sortBottles(bottleFields.map(createBottleFixture), sort).map(({ name }) => name);
+function sortNames(bottleOverrides, sort = NAME_SORT, sorter = new BottleSorter()) {
+  return sorter.sortBottles(bottleOverrides.map(createBottleFixture), sort).map(({ name }) => name);
 }
 
 afterEach(() => jest.restoreAllMocks());

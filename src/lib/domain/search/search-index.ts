@@ -34,7 +34,14 @@ export class SearchIndex<TRecord> {
 
     const matchCounts = this.countMatchedTerms(terms);
     const { textIds } = this;
-    return records.filter((_, index) => matchCounts[textIds[index] ?? -1] === terms.length);
+    const termCount = terms.length;
+    const recordCount = records.length;
+    const matches: TRecord[] = [];
+    // On Hermes, a plain loop is quicker than the callback of Array.prototype.filter.
+    for (let index = 0; index < recordCount; index += 1) {
+      if (matchCounts[textIds[index] ?? -1] === termCount) matches.push(records[index] as TRecord);
+    }
+    return matches;
   }
 
   /** Does the indexing of the next query on `records` ahead of time, in time slices. */
