@@ -106,6 +106,17 @@ describe("journal", () => {
     expect(getListedNames()).toEqual(["Ardbeg 10"]);
   });
 
+  it("drops a deleted note from the search results", async () => {
+    await renderApp({ bottles, initialUrl: "/journal" });
+    await enterText("Search notes and bottles", "bonfire");
+
+    await pressButton("Ardbeg 10");
+    await pressButton("Delete note");
+    await pressButton("Delete");
+
+    expect(screen.getByText("No entries match")).toBeVisible();
+  });
+
   it("clears the search and the filter when nothing matches both", async () => {
     await renderApp({ bottles, initialUrl: "/journal" });
     await enterText("Search notes and bottles", "ardbeg");

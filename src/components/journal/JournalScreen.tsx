@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { ChoiceChip } from "@/components/ChoiceChip";
 import { ScreenContainer } from "@/components/navigation/ScreenContainer";
+import { StackScreen } from "@/components/navigation/StackScreen";
 import { TitleBar } from "@/components/navigation/TitleBar";
 import { SearchInput } from "@/components/SearchInput";
+import { useBackgroundSearch } from "@/hooks/use-background-search";
 import { useBottles } from "@/hooks/use-catalog";
-import { useSearch } from "@/hooks/use-search";
 import {
   buildTimeline,
   filterTimeline,
@@ -18,6 +19,7 @@ import {
   type TimelineFilter,
 } from "@/lib/domain/journal-timeline";
 import { capitalizeText, formatCount } from "@/lib/format/text";
+import type { Bottle } from "@/lib/schemas/bottle";
 import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 
 import { EmptyJournalScreen, NoJournalMatches } from "./JournalEmptyStates";
@@ -29,11 +31,15 @@ export function JournalScreen(): ReactNode {
   const [filter, setFilter] = useState<TimelineFilter>("all");
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
 
-  // Deferred, so that a keystroke, or a save on a screen above this one, is drawn first.
-  const bottles = useDeferredValue(useBottles());
+  // Deferred, so that opening the screen, saving above it and typing never wait for the list.
+  const bottles = useDeferredValue<readonly Bottle[] | null>(useBottles(), null);
   const appliedQuery = useDeferredValue(query);
-  const timeline = useMemo(() => buildTimeline(bottles), [bottles]);
-  const matches = useSearch(timeline, appliedQuery, getTimelineSearchText);
+  const timeline = useMemo(() => buildTimeline(bottles ?? []), [bottles]);
+  const { matches, isSearching } = useBackgroundSearch(
+    timeline,
+    appliedQuery,
+    getTimelineSearchText,
+  );
   const records = useMemo(() => filterTimeline(matches, filter), [matches, filter]);
 
   function showAllRecords(): void {
@@ -41,6 +47,7 @@ export function JournalScreen(): ReactNode {
     setFilter("all");
   }
 
+  if (!bottles) return <StackScreen title="Journal" />;
   if (timeline.length === 0) return <EmptyJournalScreen />;
   return (
     <ScreenContainer>
@@ -71,9 +78,7 @@ export function JournalScreen(): ReactNode {
               ))}
 
               <AppText variant="secondary" style={styles.count}>
-                {query === appliedQuery
-                  ? formatCount(records.length, "entry", "entries")
-                  : "Searching…"}
+                {isSearching ? "Searching…" : formatCount(records.length, "entry", "entries")}
               </AppText>
             </View>
             {records.length === 0 && <NoJournalMatches onReset={showAllRecords} />}

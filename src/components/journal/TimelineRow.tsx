@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,14 +9,12 @@ import { Card } from "@/components/Card";
 import { Touchable } from "@/components/Touchable";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { TimelineRecord } from "@/lib/domain/journal-timeline";
-import { parseCalendarDate } from "@/lib/format/dates";
+import { formatMonth, getMonth } from "@/lib/format/months";
 import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 
 import { EntryText } from "./EntryText";
 import { RatingBadge } from "./RatingBadge";
 import { TastingCaption } from "./TastingCaption";
-
-const MONTH_PREFIX_LENGTH = "YYYY-MM".length;
 
 type TimelineRowProps = {
   record: TimelineRecord;
@@ -31,14 +28,15 @@ export const TimelineRow = memo(function TimelineRow({
   previousDate,
 }: TimelineRowProps): ReactNode {
   const isStacked = useIsLargeText();
-  const isFirstOfMonth = !previousDate?.startsWith(date.slice(0, MONTH_PREFIX_LENGTH));
+  const month = getMonth(date);
+  const isFirstOfMonth = !previousDate?.startsWith(month);
   const bottlePath = `/bottles/${bottle.id}`;
 
   return (
     <View style={styles.item}>
       {isFirstOfMonth && (
         <AppText variant="overline" role="heading" style={styles.month}>
-          {format(parseCalendarDate(date), "MMMM yyyy")}
+          {formatMonth(month, "MMMM yyyy")}
         </AppText>
       )}
       <Card style={styles.card}>

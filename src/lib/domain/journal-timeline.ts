@@ -26,9 +26,9 @@ function getBottleRecords(bottle: Bottle): TimelineRecord[] {
     entry,
     dram: findLinkedDram(bottle, entry),
   }));
-  const linkedDrams = new Set(records.map(({ dram }) => dram));
+  const linkedDrams = records.map(({ dram }) => dram);
   for (const dram of bottle.drams) {
-    if (dram.undone || linkedDrams.has(dram)) continue;
+    if (dram.undone || linkedDrams.includes(dram)) continue;
     records.push({ id: dram.id, date: getCalendarDate(dram.at), bottle, dram });
   }
   return records;
@@ -36,14 +36,12 @@ function getBottleRecords(bottle: Bottle): TimelineRecord[] {
 
 /** Orders one day: notes without a dram, which have no time, and then the latest dram first. */
 function compareWithinDay({ dram: left }: TimelineRecord, { dram: right }: TimelineRecord): number {
-  if (left && right) return Number(left.at < right.at) - Number(left.at > right.at);
-  return Number(left !== undefined) - Number(right !== undefined);
+  if (left?.at === right?.at) return 0;
+  if (!left || !right) return left ? 1 : -1;
+  return left.at < right.at ? 1 : -1;
 }
 
-/**
- * Returns every note and dram, newest first. Grouping by date before sorting takes about a quarter
- * of the comparisons that one sort of all records would.
- */
+/** Returns every note and dram, newest first. Grouping by date saves most of the comparisons. */
 export function buildTimeline(bottles: readonly Bottle[]): TimelineRecord[] {
   const recordsByDate = new Map<string, TimelineRecord[]>();
   for (const bottle of bottles) {
