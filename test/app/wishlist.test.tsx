@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { pickDate } from "@test/support/calendar";
 import { createBottleFixtures, createWishItemFixture } from "@test/support/fixtures";
 import { enterText, pressButton } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
@@ -55,6 +56,26 @@ describe("editor", () => {
     await pressButton("Save wish");
 
     expect(screen.getByRole("button", { name: "£15 over" })).toHaveTextContent(/Seen 2 Jan/);
+  });
+
+  it("keeps a picked date when the price is typed afterwards", async () => {
+    await renderWishlist();
+
+    await pressButton("Springbank 21");
+    await pickDate("Seen on", "2027-01-05");
+    await enterText("Last seen price", "350");
+    await pressButton("Save wish");
+
+    expect(screen.getByText("Seen 5 Jan")).toBeVisible();
+  });
+
+  it("completes a distillery", async () => {
+    await renderWishlist({ initialUrl: "/wishlist/new" });
+
+    await enterText("Distillery", "bunna");
+    await pressButton("Use Bunnahabhain");
+
+    expect(screen.getByLabelText("Distillery")).toHaveDisplayValue("Bunnahabhain");
   });
 
   it("deletes its wish after confirmation", async () => {

@@ -6,6 +6,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { Card } from "@/components/Card";
 import {
   getAccessibilityActionProps,
+  isRowSwiped,
   type RowAction,
   SwipeableRow,
 } from "@/components/SwipeableRow";
@@ -35,6 +36,14 @@ export function WishItemCard({ item }: { item: WishItem }): ReactNode {
     router.navigate(`/wishlist/${item.id}`);
   }
 
+  function handleCardPress(): void {
+    if (!isRowSwiped(item.id)) openEditor();
+  }
+
+  function openBottleForm(): void {
+    if (!isRowSwiped(item.id)) router.navigate(`/bottles/new?wishItemId=${item.id}`);
+  }
+
   async function requestDeletion(): Promise<void> {
     if (!(await requestConfirmation(getDeletionConfirmation(item)))) return;
     await commitChange(deleteWishItem(item.id));
@@ -53,7 +62,7 @@ export function WishItemCard({ item }: { item: WishItem }): ReactNode {
             <Touchable
               {...getAccessibilityActionProps(actions)}
               accessibilityHint="Edits this wish"
-              onPress={openEditor}
+              onPress={handleCardPress}
               style={styles.content}
             >
               <WishItemSummary item={item} />
@@ -65,7 +74,7 @@ export function WishItemCard({ item }: { item: WishItem }): ReactNode {
               variant="tonal"
               label="Got it"
               accessibleName={`Got it, ${item.name}`}
-              onPress={() => router.navigate(`/bottles/new?wishItemId=${item.id}`)}
+              onPress={openBottleForm}
               style={isStacked ? styles.stackedButton : styles.cornerButton}
             />
           </View>

@@ -14,6 +14,7 @@ import { createWishItemFormSchema, getWishItemEditorValues } from "@/lib/fields/
 import type { WishItem } from "@/lib/schemas/wish-item";
 
 import { getDeletionConfirmation } from "./deletion-confirmation";
+import { DistilleryField } from "./DistilleryField";
 import { LastSeenFields } from "./LastSeenFields";
 
 type WishItemEditorScreenProps = {
@@ -60,7 +61,7 @@ export function WishItemEditorScreen({
       }
     >
       <TextInputField form={form} name="name" label="Name" autoFocus={!item} />
-      <TextInputField form={form} name="distillery" label="Distillery" />
+      <DistilleryField form={form} />
       <MoneyFields
         form={form}
         amountName="targetPrice"
