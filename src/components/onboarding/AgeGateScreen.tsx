@@ -41,7 +41,12 @@ function AgeQuestion({
         )}
       </View>
       <View style={styles.question}>
-        <AppText variant="heading" isCentered style={!isLargeText && styles.narrowText}>
+        <AppText
+          variant="heading"
+          isCentered
+          maxFontSizeMultiplier={2}
+          style={!isLargeText && styles.narrowText}
+        >
           Are you of legal drinking age where you live?
         </AppText>
         <ActionButton label="Yes, I am" onPress={onConfirm} style={styles.confirmButton} />
