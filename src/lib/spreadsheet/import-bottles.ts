@@ -6,6 +6,7 @@ import type { JournalEntry, ValueEntry } from "@/lib/schemas/bottle-records";
 import type { PlannedBottle } from "./import-plan";
 import { formatImportKey } from "./rows/duplicates";
 import type { ImportRow } from "./rows/import-row";
+import { getCopyDetails } from "./rows/row-details";
 import { toMoney } from "./rows/row-money";
 
 export type MoneyOptions = { assumedCurrency: string; usesPriceAsValue: boolean };
@@ -45,7 +46,7 @@ function buildInput({ row, copyIndex }: PlannedBottle, context: BuildContext): N
   const saleAmount = row.details.archived ? row.amounts.salePrice : undefined;
   const sale = saleAmount && toMoney(saleAmount, context.assumedCurrency);
   return {
-    ...row.details,
+    ...getCopyDetails(row.details, row.values, copyIndex),
     salePrice: sale?.amount,
     saleCurrency: sale?.currency,
     importKey: formatImportKey(row.keys),

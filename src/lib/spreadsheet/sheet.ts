@@ -11,11 +11,13 @@ export type Cell = string | NumberCell;
 /** `rows[0]` is the row that a spreadsheet program numbers 1. Rows may differ in length. */
 export type Sheet = { name: string; rows: readonly (readonly Cell[])[]; isDelimitedText?: boolean };
 
+/** The ASCII control characters other than tab, line feed and carriage return. */
+export const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
+
 const IRREGULAR_LINE = /[^ -~]| {2}/;
-const LINE_SEPARATORS = /[\s\p{Cc}\u200b]+/gu;
-const NOTE_CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
+const LINE_SEPARATORS = /[\s\0-\x1f\x7f\u200b]+/g;
 const PLACEHOLDER =
-  /^(\(?#?n\/?a\)?|n\.a\.?|k\. ?a\.?|nan|null|none|unknown|unbekannt|tb[acd]|[-–—?._/`]*)$/i;
+  /^(\(?#?n\/?a\)?|n\.a\.?|k\. ?a\.?|nan|null|none|unknown|unbekannt|tb[acd]|[-–—?._/`]*|[$£€] ?-|- ?€)$/i;
 
 export function getCellText(cell: Cell | undefined): string {
   return typeof cell === "object" ? cell.displayText : (cell ?? "");
@@ -38,7 +40,7 @@ export function normalizeLine(text: string): string {
 
 export function normalizeNote(text: string): string {
   if (!IRREGULAR_LINE.test(text)) return text.trim();
-  return text.replace(NOTE_CONTROL_CHARACTERS, "").trim().normalize("NFC");
+  return text.replace(CONTROL_CHARACTERS, "").replace(/\r\n?/g, "\n").trim().normalize("NFC");
 }
 
 /** Returns whether trimmed `text` is empty or stands for a missing value, like "N/A" or "-". */

@@ -59,7 +59,7 @@ it("calls a text ambiguous exactly when the default mark changes its value", () 
   );
 });
 
-it("reads an amount as any common locale formats it", () => {
+it("reads an amount in the format of each common locale", () => {
   const localeArbitrary = fc.constantFrom("en-GB", "de-DE", "de-CH", "fr-FR", "sv-SE", "en-IN");
   fc.assert(
     fc.property(amountArbitrary, localeArbitrary, markArbitrary, (amount, locale, mark) => {

@@ -41,6 +41,7 @@ it.each([
   ["Fill", "3/4", { status: "open", fillPercent: 75 }],
   ["Fill", "½", { fillPercent: 50 }],
   ["Fill", "half full", { fillPercent: 50 }],
+  ["Fill", "ca. 40%", { fillPercent: 40 }],
   ["Fill", "0.6", { fillPercent: 60 }],
   ["Fill", "empty", { status: "finished" }],
   ["Qty", "0", { status: "finished" }],
@@ -48,6 +49,7 @@ it.each([
   ["Price", "US$1,150.00", { purchase: { price: 1150, currency: "USD" } }],
   ["Price", "Fr. 89.–", { purchase: { price: 89, currency: "CHF" } }],
   ["Price", "$45 CAD", { purchase: { price: 45, currency: "CAD" } }],
+  ["Price", "$ -", { purchase: undefined }],
   ["Price (€)", "45", { purchase: { price: 45, currency: "EUR" } }],
   ["Bought", "5. März 2024", { purchase: { date: "2024-03-05" } }],
   ["Bought", "17-Nov-23", { purchase: { date: "2023-11-17" } }],
@@ -87,6 +89,18 @@ it("keeps a sealed bottle sealed below 100%", async () => {
   const { bottles } = await importContent("Name,Status,Fill\nOld Parr,sealed,92%");
 
   expect(bottles).toMatchObject([{ status: "sealed", fillPercent: 92 }]);
+});
+
+it.each([
+  ["Open,Sealed", "1,2", ["open", "sealed", "sealed"]],
+  ["Open,Sealed", "0,0", ["finished"]],
+  ["Qty,Open", "2,1", ["open", "sealed"]],
+  ["Open", "0", ["sealed"]],
+  ["Sealed", "0", ["open"]],
+])("reads the counts %s = %s", async (headers, counts, expectedStatuses) => {
+  const { bottles } = await importContent(`Name,${headers}\nWeller,${counts}`);
+
+  expect(bottles.map(({ status }) => status)).toEqual(expectedStatuses);
 });
 
 it("reads any day in any common spelling", () => {

@@ -7,6 +7,7 @@ it.each([
   ["Distillery / Bottler", "Oban", "distillery"],
   ["distillery_name", "Oban", "distillery"],
   ["bottleSize", "750ml", "sizeMl"],
+  ["fillPercent", "50", "fillPercent"],
   ["Größe in ml", "700", "sizeMl"],
   ["Alc. % vol", "46", "strengthAbv"],
   ["%", "46", "strengthAbv"],

@@ -109,6 +109,7 @@ function parseSizeCell(text: string, format: ColumnFormat): number | null {
 }
 
 const readCurrency = createReader(parseCurrency, "Use a currency code such as GBP, EUR or USD.");
+const readCount = createReader(parseBottleCount, QUANTITY_MESSAGE, quantitySchema);
 const readYear = createReader(parseYear, "Use one four-digit year.", shape.vintageYear);
 
 /** The reader of each field that is not plain text. */
@@ -121,7 +122,9 @@ export const FIELD_READERS = {
     shape.strengthAbv,
   ),
   sizeMl: createReader(parseSizeCell, "Use a size such as 700 ml or 70 cl.", shape.sizeMl),
-  quantity: createReader(parseBottleCount, QUANTITY_MESSAGE, quantitySchema),
+  quantity: readCount,
+  openCount: readCount,
+  sealedCount: readCount,
   vintageYear: readYear,
   bottlingYear: readYear,
   status: createReader(parseStatusCell, "Use a status such as sealed, open or finished."),

@@ -21,6 +21,7 @@ const COMMON_SIZES_ML = [50, 100, 200, 350, 375, ...FULL_SIZES_ML];
 /** The repetition in another unit that ends "46% (92 proof)" or "70cl / 700ml". */
 const SECOND_MEASURE = /(?<=[a-z%.]) ?[(/] ?\d.*$/i;
 const NO_AGE_STATEMENT = /^(nas|nv|noage(statement|stated)?|oa|ohne(alter|altersangabe)?|keine)$/;
+const APPROXIMATION_PREFIX = /^(~|about|approx|ca|etwa)\.? ?/i;
 const FRACTION = /^(\d+(?:[.,]\d+)?) ?(?:[/⁄]|out of|von) ?(\d+)(?: (?:full|left|voll))?$/i;
 
 const parseSizeKeyword = createKeywordParser([
@@ -98,10 +99,11 @@ export function parseMixedSize(text: string, defaultUnit: SizeUnit): number | nu
 }
 
 /** Parses "75%", "3/4" or "half" into a percentage. `scale` is the bare number for a full bottle. */
-export function parseFill(text: string, scale: number | undefined): number | null {
+export function parseFill(cellText: string, scale: number | undefined): number | null {
+  const text = cellText.replace(APPROXIMATION_PREFIX, "");
   const quantity = parseQuantity(text, getOwnDecimalMark(text));
   if (!quantity) return parseFractionPercent(text) ?? parseFillKeyword(text);
-  if (quantity.unit) return /^~?%(full|left|voll)?$/.test(quantity.unit) ? quantity.value : null;
+  if (quantity.unit) return /^%(full|left|voll)?$/.test(quantity.unit) ? quantity.value : null;
   const isFraction = scale === undefined ? quantity.value < 1 : scale === 1;
   return isFraction ? roundToDigits(quantity.value * 100, 6) : quantity.value;
 }

@@ -4,8 +4,9 @@ import { UserFacingError } from "@/lib/domain/errors";
 
 import { countKnownHeaders } from "../mapping/header-matching";
 import { findBest } from "../ranking";
-import { assertWithinSheetLimits, createLimitError, PARSED_ROW_COUNT } from "./file-limits";
+import { CONTROL_CHARACTERS } from "../sheet";
 import { createFileError } from "./file-errors";
+import { assertWithinSheetLimits, createLimitError, PARSED_ROW_COUNT } from "./file-limits";
 
 /** On a tie the first wins. The comma is last, because it is also a decimal mark. */
 const DELIMITERS = ["\t", ";", "|", ","];
@@ -15,7 +16,6 @@ const MAX_CONTROL_CHARACTER_RATIO = 0.05;
 
 const SEPARATOR_DIRECTIVE = /^"?sep=([\t;|,])"?[\t;|,]*(?=\n)/i;
 const OTHER_TEXT_FORMAT = /^\s*(%PDF|<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
-const CONTROL_CHARACTERS = /[^\P{Cc}\t\n\r]/gu;
 
 function isDelimitedText(sample: string): boolean {
   const controlCharacterCount = sample.match(CONTROL_CHARACTERS)?.length ?? 0;

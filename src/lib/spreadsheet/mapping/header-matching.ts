@@ -22,7 +22,8 @@ const MATCHES_BY_ALIAS = new Map(
 
 /** Splits a header into lower-case words without accents. "#" becomes "no". */
 export function getHeaderWords(header: string): string[] {
-  const text = normalizeText(header.normalize("NFKC")).replaceAll("#", " no ");
+  const spacedHeader = header.normalize("NFKC").replace(/([a-z])([A-Z])/g, "$1 $2");
+  const text = normalizeText(spacedHeader).replaceAll("#", " no ");
   return text.match(/[a-z]+|\d+/g) ?? [];
 }
 

@@ -19,6 +19,8 @@ const LABELS_BY_GROUP = {
     location: "Location",
     openedAt: "Date opened",
     finishedAt: "Date finished",
+    openCount: "Bottles open",
+    sealedCount: "Bottles sealed",
   },
   "Purchase and value": {
     price: "Price paid",

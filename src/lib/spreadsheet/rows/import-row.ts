@@ -3,7 +3,12 @@ import { type FieldValues, isAmountField } from "../mapping/import-fields";
 import type { TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
 import { createRowKeys, type RowKeys } from "./duplicates";
-import { findBlockingErrors, getRowDetails, type RowDetails } from "./row-details";
+import {
+  findBlockingErrors,
+  getRowDetails,
+  getStatedQuantity,
+  type RowDetails,
+} from "./row-details";
 import { getRowAmounts, type RowAmounts } from "./row-money";
 import { type CellError, createRowReader } from "./row-reader";
 import { findOverflowError, isIgnoredRow } from "./row-structure";
@@ -43,7 +48,7 @@ export function createRowConverter(
     return {
       rowNumber: row.rowNumber,
       // A quantity of 0 records one bottle that has been drunk.
-      quantity: Math.max(1, values.quantity ?? 1),
+      quantity: Math.max(1, getStatedQuantity(values)),
       details,
       values,
       amounts: getRowAmounts(values, amountColumns),

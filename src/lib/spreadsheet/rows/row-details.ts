@@ -4,7 +4,7 @@ import type { ArchiveInput } from "@/lib/domain/archiving";
 import type { BottleDetails } from "@/lib/schemas/bottle";
 import { formatInteger } from "@/lib/format/text";
 
-import { FIELD_LABELS } from "../mapping/import-fields";
+import { FIELD_LABELS, type FieldValues } from "../mapping/import-fields";
 import type { CellError, RowContent } from "./row-reader";
 
 export type RowDetails = BottleDetails &
@@ -17,12 +17,20 @@ const JOINED_FIELDS = [
   { field: "notes", maxLength: MAX_NOTE_LENGTH },
 ] as const;
 
+/** Returns the number of bottles that a row states. It is 0 if they have all been drunk. */
+export function getStatedQuantity({ quantity, openCount, sealedCount }: FieldValues): number {
+  const countedQuantity = (openCount ?? 0) + (sealedCount ?? 0);
+  const isCountComplete = openCount !== undefined && sealedCount !== undefined;
+  return Math.max(countedQuantity, quantity ?? (isCountComplete ? 0 : 1));
+}
+
 /** The furthest status that a cell or date states wins. Without one, the fill level decides. */
 function getStatus({ statuses, values }: RowContent): SealStatus {
   if (statuses.includes("finished") || values.finishedAt) return "finished";
-  if (statuses.includes("open")) return "open";
+  if (statuses.includes("open") || values.openCount) return "open";
   if (statuses.includes("sealed") && !values.openedAt) return "sealed";
-  if (values.fillPercent === 0 || values.quantity === 0) return "finished";
+  if (values.fillPercent === 0 || getStatedQuantity(values) === 0) return "finished";
+  if (values.sealedCount === 0) return "open";
   return values.openedAt || (values.fillPercent ?? 100) < 100 ? "open" : "sealed";
 }
 
@@ -62,6 +70,16 @@ export function getRowDetails(content: RowContent): RowDetails {
     archiveReason: archived ? archiveReason : undefined,
     archivedAt: archived ? values.archivedAt : undefined,
   };
+}
+
+/** Returns the details of one of a row's bottles. Those past its count of open ones are sealed. */
+export function getCopyDetails(
+  details: RowDetails,
+  { openCount }: FieldValues,
+  copyIndex: number,
+): RowDetails {
+  const isSealedCopy = details.status === "open" && openCount && copyIndex >= openCount;
+  return isSealedCopy ? { ...details, status: "sealed", fillPercent: 100 } : details;
 }
 
 /** Returns the errors that leaving out a cell cannot fix. */
