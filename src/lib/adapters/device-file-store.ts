@@ -48,8 +48,8 @@ export function createDeviceFileStore(): FileStore {
     },
     listDirectory: async (path) => {
       const directory = getDirectory(path);
-      // info() returns plain names, whereas list() builds a native object per child.
-      return directory.exists ? (directory.info().files ?? []) : [];
+      // info() also lists names, but measures every descendant to do so.
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
     },
     deleteFile: async (path) => {
       const file = getFile(path);

@@ -141,7 +141,7 @@ export class CatalogRepository {
     return this.enqueueOperation(async () => {
       if (!this.state || !this.storedRoot) return;
       const { catalog } = this.state;
-      await runCleanup(() => deleteUnreferencedMediaFiles(this.services.fileStore, catalog));
+      await runCleanup(() => deleteUnreferencedMediaFiles(this.services, catalog));
       await this.deleteUnreferencedCatalogs();
     });
   }

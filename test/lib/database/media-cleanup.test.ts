@@ -1,3 +1,5 @@
+import { addDays } from "date-fns/addDays";
+
 import { deleteBottles, editBottle } from "@/lib/domain/bottles";
 import { getMediaDirectoryPath, getMediaPath } from "@/lib/media/media-paths";
 import { createTemporaryPath, deleteExpiredTemporaryFiles } from "@/lib/media/temporary-files";
@@ -56,6 +58,27 @@ it("collects only the files that no record references", async () => {
 
   expect(await listFileNames()).toEqual(photoFileNames);
 });
+
+it.each([
+  [29, true],
+  [30, false],
+])(
+  "%i days after scanning a large directory, an unreferenced file remains: %s",
+  async (dayCount, expected) => {
+    const bottles = Array.from({ length: 101 }, () =>
+      createBottleFixture({ photos: [createPhotoFixture()] }),
+    );
+    const { services, repository, catalog } = await createRepositoryFixture({ bottles });
+    await repository.collectGarbage();
+    const path = getMediaPath(catalog.mediaDirectory, "orphan.jpg");
+    await services.fileStore.writeBytes(path, new Uint8Array(1));
+    services.getCurrentTime = () => addDays(TEST_NOW, dayCount);
+
+    await repository.collectGarbage();
+
+    expect(services.fileStore.files.has(path)).toBe(expected);
+  },
+);
 
 it("collects the shard of an interrupted commit", async () => {
   const { services, repository } = await createMediaFixture();
