@@ -35,6 +35,7 @@ const screenOptions = {
 module.exports = {
   // The first test of a run pays for a cold transform cache.
   testTimeout: 240_000,
+  maxWorkers: "100%",
   projects: [
     {
       ...sharedOptions,

@@ -22,6 +22,7 @@ export default defineConfig<DisplayOptions>({
   timeout: 300_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {

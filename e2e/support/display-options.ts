@@ -6,6 +6,7 @@ export const PHONE_SIZES = {
 /** A screen state is checked at `fontScale` in each combination of phone size and color scheme. */
 export type DisplayOptions = {
   fontScale: number;
+  checksAccessibility: boolean;
   phoneSizes: (keyof typeof PHONE_SIZES)[];
   colorSchemes: ("light" | "dark")[];
 };

@@ -6,6 +6,7 @@ import { emulateFontScale } from "./font-scale";
 /** Playwright's test, with a page that fails the test on any console error. */
 export const test = baseTest.extend<DisplayOptions>({
   fontScale: [1, { option: true }],
+  checksAccessibility: [true, { option: true }],
   phoneSizes: [["standard"], { option: true }],
   colorSchemes: [["light"], { option: true }],
 

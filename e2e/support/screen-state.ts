@@ -21,7 +21,7 @@ type ScreenState = {
 
 /** Declares a test that checks the layout and accessibility of one state, and saves its pictures. */
 export function testScreenState(name: string, { url, prepare, mainAction }: ScreenState) {
-  test(name, async ({ page, fontScale, phoneSizes, colorSchemes }) => {
+  test(name, async ({ page, fontScale, phoneSizes, colorSchemes, checksAccessibility }) => {
     const mainControl =
       typeof mainAction === "function" ? mainAction(page) : getButton(page, mainAction);
     await page.goto(url);
@@ -41,7 +41,9 @@ export function testScreenState(name: string, { url, prepare, mainAction }: Scre
         });
 
         expect.soft(await findOverflowingText(page), variant).toEqual([]);
-        expect.soft(await findSeriousAccessibilityViolations(page), variant).toEqual([]);
+        if (checksAccessibility) {
+          expect.soft(await findSeriousAccessibilityViolations(page), variant).toEqual([]);
+        }
       }
       await mainControl.click({ trial: true });
     }

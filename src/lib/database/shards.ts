@@ -10,7 +10,7 @@ export type Shards = ReadonlyMap<number, readonly Bottle[]>;
 /** An edited bottle appears in both lists: its old object in one and its new object in the other. */
 export type BottleDiff = { removedBottles: Bottle[]; addedBottles: Bottle[] };
 
-export function getShardIndex(bottleId: string): number {
+function getShardIndex(bottleId: string): number {
   return Math.abs(calculateCrc32(bottleId)) % SHARD_COUNT;
 }
 

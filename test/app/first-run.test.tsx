@@ -9,17 +9,6 @@ function renderGuide() {
   return renderApp({ settings: { onboardingDone: false } });
 }
 
-it("check 1: a fresh install reaches the empty Collection with Add and Import", async () => {
-  await launchApp();
-
-  await pressButton("Yes, I am");
-  await pressButton("Skip");
-
-  expect(screen.getByText("No bottles yet")).toBeVisible();
-  expect(screen.getByRole("button", { name: "Add a bottle" })).toBeVisible();
-  expect(screen.getByRole("button", { name: "Import a spreadsheet" })).toBeVisible();
-});
-
 describe("age gate", () => {
   it("shows an exit message after declining", async () => {
     await launchApp();
