@@ -3,16 +3,14 @@ import {
   addBottles,
   type BottleInput,
   editBottle,
-  getPrimaryPhoto,
   type NewBottleInput,
 } from "@/lib/domain/bottles";
 import { combineChanges } from "@/lib/domain/catalog-change";
 import { UserFacingError } from "@/lib/domain/errors";
+import { replacePrimaryPhoto } from "@/lib/domain/photos";
 import { deleteWishItem } from "@/lib/domain/wishlist";
 import type { BottleFormOutput } from "@/lib/fields/bottle-form";
-import { getMediaPath } from "@/lib/media/media-paths";
 import { storePhoto } from "@/lib/media/photo-storage";
-import type { Bottle } from "@/lib/schemas/bottle";
 import type { Photo } from "@/lib/schemas/bottle-records";
 import type { Catalog } from "@/lib/schemas/catalog";
 import type { PhotoFiles } from "@/lib/services/photo-picker";
@@ -23,10 +21,11 @@ import { useCommitChange } from "./use-commit-change";
 type SaveBottleActions = {
   /** Adds `quantity` bottles, and removes the wishlist item they came from in the same commit. */
   saveNewBottles: (output: BottleFormOutput, wishItemId?: string) => Promise<Catalog | null>;
+  /** Leaves the bottle's photos as they are unless `photoChange` is given. */
   saveEditedBottle: (
-    bottle: Bottle,
+    bottleId: string,
     changes: Partial<BottleInput>,
-    photo?: PhotoFiles,
+    photoChange?: { photo?: PhotoFiles },
   ) => Promise<Catalog | null>;
 };
 
@@ -47,14 +46,6 @@ export function useSaveBottle(): SaveBottleActions {
     return [{ ...(await storePhoto(services, mediaDirectory, source)), isPrimary: true }];
   }
 
-  async function getEditedPhotos(bottle: Bottle, source: PhotoFiles | undefined): Promise<Photo[]> {
-    const oldPhoto = getPrimaryPhoto(bottle);
-    if (!oldPhoto) return storePrimaryPhoto(source);
-    if (source?.path === getMediaPath(mediaDirectory, oldPhoto.fileUri)) return bottle.photos;
-    const replacement = await storePrimaryPhoto(source);
-    return bottle.photos.flatMap((photo) => (photo === oldPhoto ? replacement : photo));
-  }
-
   return {
     async saveNewBottles({ input, quantity, photo }, wishItemId) {
       const inputs: NewBottleInput[] = [];
@@ -65,9 +56,12 @@ export function useSaveBottle(): SaveBottleActions {
       return commitChange(wishItemId ? combineChanges(change, deleteWishItem(wishItemId)) : change);
     },
 
-    async saveEditedBottle(bottle, changes, photo) {
-      const photos = await getEditedPhotos(bottle, photo);
-      return commitChange(editBottle(bottle.id, { ...changes, photos }));
+    async saveEditedBottle(bottleId, changes, photoChange) {
+      const change = editBottle(bottleId, changes);
+      if (!photoChange) return commitChange(change);
+
+      const [photo] = await storePrimaryPhoto(photoChange.photo);
+      return commitChange(combineChanges(change, replacePrimaryPhoto(bottleId, photo)));
     },
   };
 }

@@ -4,6 +4,7 @@ import { MAX_DOCUMENT_BYTES } from "@/lib/constants/limits";
 import { renderBottleScreen } from "@test/support/bottle-screen";
 import { createPhotoFixture } from "@test/support/fixtures";
 import { enterText, pressButton, pressControl } from "@test/support/interactions";
+import { advanceTime } from "@test/support/render-app";
 
 const PRO_OPTIONS = { settings: { proUnlocked: true } };
 const RECEIPT = { id: "receipt", fileUri: "receipt.pdf", kind: "receipt", title: "Invoice" };
@@ -27,6 +28,21 @@ describe("photos", () => {
     await pressButton("Choose from library");
 
     expect((await loadBottle(app)).photos).toHaveLength(3);
+  });
+
+  it("keeps a photo that is stored while the bottle's form is open", async () => {
+    const app = await renderBottleScreen();
+    const { photoPicker } = app.services;
+    const pickResult = await photoPicker.pickPhotos("library", 1);
+    photoPicker.pickPhotos = () => new Promise((resolve) => setTimeout(resolve, 5000, pickResult));
+    await pressButton("Add photos");
+    await pressButton("Choose from library");
+    await pressButton("Edit bottle");
+    await advanceTime(5000);
+
+    await pressButton("Save bottle");
+
+    expect((await loadBottle(app)).photos).toHaveLength(1);
   });
 
   it("keeps a moved photo in view", async () => {

@@ -20,8 +20,12 @@ export function EditBottleScreen({ bottle }: { bottle: Bottle }): ReactNode {
   const form: EditorForm<BottleFormValues> = useEditorForm({
     initialValues: intent === "reopen" ? { ...storedValues, status: "open" } : storedValues,
     createSchema: createBottleFormSchema,
-    onSave: ({ input, photo }) =>
-      saveEditedBottle(bottle, selectChangedInput(input, form.getValues(), storedValues), photo),
+    onSave: ({ input, photo }) => {
+      const values = form.getValues();
+      const changes = selectChangedInput(input, values, storedValues);
+      const isPhotoChanged = values.photoPath !== storedValues.photoPath;
+      return saveEditedBottle(bottle.id, changes, isPhotoChanged ? { photo } : undefined);
+    },
   });
 
   return <BottleForm form={form} target={{ bottleId: bottle.id }} />;

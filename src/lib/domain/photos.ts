@@ -43,6 +43,16 @@ export function setPrimaryPhoto(bottleId: string, photoId: string): CatalogChang
   return updatePhotos(bottleId, (photos) => markPrimary(photos, photoId));
 }
 
+/** Puts `replacement` at the index of the primary photo. Without one, the primary is removed. */
+export function replacePrimaryPhoto(bottleId: string, replacement?: Photo): CatalogChange {
+  const addedPhotos = replacement ? [{ ...replacement, isPrimary: true }] : [];
+  return updatePhotos(bottleId, (photos) =>
+    photos.length > 0
+      ? photos.flatMap((photo) => (photo.isPrimary ? addedPhotos : photo))
+      : addedPhotos,
+  );
+}
+
 export function movePhoto(bottleId: string, photoId: string, targetIndex: number): CatalogChange {
   return updatePhotos(bottleId, (photos) => {
     const movedPhotos = photos.filter((photo) => photo.id === photoId);

@@ -12,13 +12,13 @@ export function addWishItem(input: WishItemInput): CatalogChange {
   });
 }
 
+/** A restore can remove the item from under an open editor. The edit is then a new item. */
 export function editWishItem(itemId: string, input: WishItemInput): CatalogChange {
-  return (catalog) => ({
-    ...catalog,
-    wishlist: catalog.wishlist.map((item) =>
-      item.id === itemId ? { ...input, id: itemId } : item,
-    ),
-  });
+  return (catalog, context) => {
+    const index = catalog.wishlist.findIndex(({ id }) => id === itemId);
+    if (index === -1) return addWishItem(input)(catalog, context);
+    return { ...catalog, wishlist: catalog.wishlist.toSpliced(index, 1, { ...input, id: itemId }) };
+  };
 }
 
 export function deleteWishItem(itemId: string): CatalogChange {

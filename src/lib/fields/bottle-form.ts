@@ -37,11 +37,20 @@ export type BottleFormValues = Record<
 
 export type BottleFormOutput = { input: BottleInput; quantity: number; photo?: PhotoFiles };
 
+/** The form hides the dates that its status rules out, so an error in one could not be shown. */
+function clearHiddenDates(values: BottleFormValues): BottleFormValues {
+  return {
+    ...values,
+    openedAt: values.status === "sealed" ? "" : values.openedAt,
+    finishedAt: values.status === "finished" ? values.finishedAt : "",
+  };
+}
+
 export function createBottleFormSchema(
   options: FieldOptions,
 ): z.ZodType<BottleFormOutput, BottleFormValues> {
   const { shape } = bottleDetailsSchema;
-  return z
+  const fieldsSchema = z
     .object({
       photoPath: createOptionalField(filePathSchema),
       thumbnailPath: createOptionalField(filePathSchema),
@@ -90,4 +99,5 @@ export function createBottleFormSchema(
         photo: photoPath && thumbnailPath && { path: photoPath, thumbnailPath },
       };
     });
+  return z.preprocess(clearHiddenDates, fieldsSchema);
 }

@@ -2,7 +2,13 @@ import fc from "fast-check";
 
 import { addDocument, deleteDocument, editDocument } from "@/lib/domain/documents";
 import { ProRequiredError } from "@/lib/domain/errors";
-import { addPhotos, deletePhoto, movePhoto, setPrimaryPhoto } from "@/lib/domain/photos";
+import {
+  addPhotos,
+  deletePhoto,
+  movePhoto,
+  replacePrimaryPhoto,
+  setPrimaryPhoto,
+} from "@/lib/domain/photos";
 import {
   applyChange,
   createBottleFixture,
@@ -32,6 +38,18 @@ describe("photos", () => {
     const bottle = changeBottle({}, addPhotos(BOTTLE_ID, [createPhotoFixture({ id: "a" })]));
 
     expect(getPrimaryIds(bottle)).toEqual(["a"]);
+  });
+
+  it.each([
+    ["", ["x"]],
+    ["ab", ["x", "b"]],
+  ])("replaces only the primary of the photos %j, without Pro", (ids, expectedIds) => {
+    const change = replacePrimaryPhoto(BOTTLE_ID, createPhotoFixture({ id: "x" }));
+
+    const bottle = changeBottle({ photos: createPhotos(ids) }, change);
+
+    expect(bottle.photos.map(({ id }) => id)).toEqual(expectedIds);
+    expect(getPrimaryIds(bottle)).toEqual(["x"]);
   });
 
   it("requires Pro for a second photo", () => {

@@ -27,6 +27,12 @@ describe("changes", () => {
     expect(wishlist).toEqual([{ ...input, id: item.id }, otherItem]);
   });
 
+  it("stores the edit of a removed item as a new item", () => {
+    const { wishlist } = applyChange(catalog, editWishItem("removed", input));
+
+    expect(wishlist).toMatchObject([item, otherItem, input]);
+  });
+
   it("deletes only the named item", () => {
     expect(applyChange(catalog, deleteWishItem(item.id)).wishlist).toEqual([otherItem]);
   });

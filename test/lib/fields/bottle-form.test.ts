@@ -58,6 +58,13 @@ it.each([
   ]);
 });
 
+it.each([
+  ["sealed", "openedAt"],
+  ["open", "finishedAt"],
+])("does not validate what status %s hides: %s", (status, field) => {
+  expect(parseForm({ status, [field]: "2027-01-10" }).success).toBe(true);
+});
+
 it("states a range in the user's unit", () => {
   const { error } = parseForm({ strengthAbv: "30" }, createFormOptions({ strengthUnit: "proof" }));
 
