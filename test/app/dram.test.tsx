@@ -118,6 +118,16 @@ it("undoes the latest dram from the history", async () => {
   expect(screen.getByText("100%")).toBeVisible();
 });
 
+it("undoes one dram for a double tap", async () => {
+  const secondDram = { ...dram, id: "second", fillBefore: 95, fillAfter: 90 };
+  await renderBottleScreen({ status: "open", fillPercent: 90, drams: [dram, secondDram] });
+
+  await pressButton("Undo latest dram");
+  await pressButton("Undo latest dram");
+
+  expect(screen.getByText("95%")).toBeVisible();
+});
+
 it("asks before an undo deletes an edited note", async () => {
   const entry = createJournalEntryFixture({ text: "Smoky", dramId: dram.id, editedAt: dram.at });
   const { loadCatalog } = await renderBottleScreen({ ...pouredBottle, journalEntries: [entry] });

@@ -162,3 +162,16 @@ describe("work in progress", () => {
     expect(getButtonNames()).toContain("Today");
   });
 });
+
+it("keeps an error message until the app is unlocked", async () => {
+  const { services } = await renderUnlockedApp(bottleScreen);
+  await pressButton("Log dram");
+  services.writeFailures.failAfterWrites(0);
+  await pressButton("Pour 30 ml");
+  await backgroundApp(61_000);
+
+  await advanceTime(10_000);
+  await enterPin(TEST_PIN);
+
+  expect(screen.getByText(/^Couldn't save/)).toBeVisible();
+});

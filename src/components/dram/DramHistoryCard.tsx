@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/ActionButton";
@@ -6,6 +6,7 @@ import { AppText } from "@/components/AppText";
 import { GlassArtwork } from "@/components/artwork/GlassArtwork";
 import { Card } from "@/components/Card";
 import { ExpandableList } from "@/components/ExpandableList";
+import { useServices } from "@/contexts/services-context";
 import { useDramActions } from "@/hooks/use-dram-actions";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
@@ -17,12 +18,24 @@ import type { Bottle } from "@/lib/schemas/bottle";
 import type { Dram } from "@/lib/schemas/bottle-records";
 import { spacing } from "@/styles/tokens";
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 export function DramHistoryCard({ bottle }: { bottle: Bottle }): ReactNode {
   const { formatVolume } = useFormatters();
   const { requestUndo } = useDramActions(bottle.id);
+  const { getCurrentTime } = useServices();
+  const lastPressTimeMsRef = useRef(0);
   const isStacked = useIsLargeText();
   const undoableDram = findUndoableDram(bottle);
   const drams = bottle.drams.filter((dram) => !dram.undone);
+
+  /** After an undo, the previous dram's button can be under the second tap of a double tap. */
+  function handleUndoPress(dramId: string): void {
+    const pressTimeMs = getCurrentTime().getTime();
+    if (Math.abs(pressTimeMs - lastPressTimeMsRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastPressTimeMsRef.current = pressTimeMs;
+    void requestUndo(dramId);
+  }
 
   function renderDram(dram: Dram): ReactNode {
     return (
@@ -39,7 +52,7 @@ export function DramHistoryCard({ bottle }: { bottle: Bottle }): ReactNode {
             variant="text"
             label="Undo"
             accessibleName="Undo latest dram"
-            onPress={() => requestUndo(dram.id)}
+            onPress={() => handleUndoPress(dram.id)}
             style={styles.undoButton}
           />
         )}

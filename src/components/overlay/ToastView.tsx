@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useContext, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
+import { IsLockedContext } from "@/contexts/lock-context";
 import { usePrompts, useVisiblePrompts } from "@/contexts/prompt-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
@@ -28,14 +29,16 @@ export function ToastView({ position }: { position: "top" | "bottom" }): ReactNo
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { toast } = useVisiblePrompts();
   const { hideToast } = usePrompts();
+  const isLocked = useContext(IsLockedContext);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
-    if (!toast) return;
+    // A failure or a finished backup must not expire unseen beneath the lock.
+    if (!toast || isLocked) return;
     const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeoutId = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast, hideToast]);
+  }, [toast, isLocked, hideToast]);
 
   if (!toast) return null;
 
