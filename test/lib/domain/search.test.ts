@@ -28,6 +28,8 @@ describe("matching", () => {
     ["blanton’s", ["Blanton's Gold"]],
     ["blantons", ["Blanton's Gold"]],
     ["  gordon & macphail ", ["GlenDronach 21yo"]],
+    ["gordon and macphail", ["GlenDronach 21yo"]],
+    ["the glendronach whisky", ["GlenDronach 21yo"]],
     ["glen dronach", ["GlenDronach 21yo"]],
     ["8 islay", ["Lagavulin 8"]],
     ["shelf a4", ["Lagavulin 16"]],
@@ -56,13 +58,14 @@ describe("matching", () => {
     ["163", ["Talisker 18"]],
     ["octomore 14", ["Octomore 14.1"]],
     ["lagavulin 1", ["Lagavulin 16"]],
+    ["lagavulin 16 y.o.", ["Lagavulin 16"]],
     ["lagavulin 16yo", ["Lagavulin 16"]],
     ["Lagavulin 16-Year-Old", ["Lagavulin 16"]],
   ])("never takes the number in %j for another", (query, expectedNames) => {
     expect(findNames(query)).toEqual(expectedNames);
   });
 
-  it.each(["macallan", "bowmore", "talisker 16", "rum"])("finds nothing for %j", (query) => {
+  it.each(["macallan", "bowmore", "talisker 16", "rum", "the"])("finds nothing for %j", (query) => {
     expect(findNames(query)).toEqual([]);
   });
 
