@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { renderBottleScreen } from "@test/support/bottle-screen";
 import { pickDate } from "@test/support/calendar";
-import { createValueEntryFixture } from "@test/support/fixtures";
+import { createBottleFixtures, createValueEntryFixture } from "@test/support/fixtures";
 import { enterText, pressButton, pressControl } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
 
@@ -130,4 +130,16 @@ describe("values", () => {
 
     expect(screen.getByText(/^No value yet/)).toBeVisible();
   });
+});
+
+it("corrects a sale price while the free limit is reached", async () => {
+  const sale = { archived: true, archiveReason: "sold", salePrice: 20, saleCurrency: "EUR" };
+  await renderBottleScreen(sale, { bottles: createBottleFixtures(15) });
+
+  await pressButton("More actions");
+  await pressButton("Edit archive details");
+  await enterText("Sale price", "200");
+  await pressButton("Save");
+
+  expect(screen.getByText("€200")).toBeVisible();
 });

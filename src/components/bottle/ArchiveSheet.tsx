@@ -5,18 +5,21 @@ import { ChoiceChip } from "@/components/ChoiceChip";
 import { CalendarDateField } from "@/components/form/CalendarDateField";
 import { FormSheet } from "@/components/form/FormSheet";
 import { MoneyFields } from "@/components/form/MoneyFields";
-import { useServices } from "@/contexts/services-context";
 import { useCommitChange } from "@/hooks/use-commit-change";
 import { useEditorForm } from "@/hooks/use-editor-form";
+import { useFieldOptions } from "@/hooks/use-field-options";
 import { useFormValue } from "@/hooks/use-form-field";
 import { ARCHIVE_REASONS } from "@/lib/constants/bottle-options";
-import { archiveBottles } from "@/lib/domain/archiving";
-import { createArchiveFormSchema } from "@/lib/fields/archive-form";
+import { archiveBottles, editArchiveDetails } from "@/lib/domain/archiving";
+import { createArchiveFormSchema, getArchiveFormValues } from "@/lib/fields/archive-form";
 import { toCalendarDate } from "@/lib/format/dates";
 import { capitalizeText, formatCount } from "@/lib/format/text";
+import type { Bottle } from "@/lib/schemas/bottle";
 
 type ArchiveSheetProps = {
   bottleIds: readonly string[];
+  /** An archived bottle whose details the sheet edits instead. */
+  editedBottle?: Bottle;
   defaultCurrency: string;
   onArchived?: () => void;
   onClose: () => void;
@@ -24,22 +27,23 @@ type ArchiveSheetProps = {
 
 export function ArchiveSheet({
   bottleIds,
+  editedBottle,
   defaultCurrency,
   onArchived,
   onClose,
 }: ArchiveSheetProps): ReactNode {
   const commitChange = useCommitChange();
-  const { getCurrentTime } = useServices();
+  const fieldOptions = useFieldOptions();
+  const details = editedBottle ?? { archivedAt: toCalendarDate(fieldOptions.getCurrentTime()) };
   const form = useEditorForm({
-    initialValues: {
-      archiveReason: "",
-      archivedAt: toCalendarDate(getCurrentTime()),
-      salePrice: "",
-      saleCurrency: defaultCurrency,
-    },
+    initialValues: getArchiveFormValues(details, defaultCurrency, fieldOptions),
     createSchema: createArchiveFormSchema,
     onSave: async (input) => {
-      const catalog = await commitChange(archiveBottles(bottleIds, input));
+      const catalog = await commitChange(
+        editedBottle
+          ? editArchiveDetails(editedBottle.id, input)
+          : archiveBottles(bottleIds, input),
+      );
       if (catalog) onArchived?.();
       return catalog;
     },
@@ -47,14 +51,15 @@ export function ArchiveSheet({
   const selectedReason = useFormValue(form, "archiveReason");
   const salePrice = useFormValue(form, "salePrice");
   const isSingleBottle = bottleIds.length === 1;
+  const subject = isSingleBottle ? "this bottle" : formatCount(bottleIds.length, "bottle");
 
   return (
     <FormSheet
       form={form}
-      title={`Archive ${isSingleBottle ? "this bottle" : formatCount(bottleIds.length, "bottle")}`}
+      title={editedBottle ? "Edit archive details" : `Archive ${subject}`}
       subtitle="An archived bottle keeps its history and leaves your totals."
-      submitLabel="Archive"
-      hasUnsavedInput={salePrice !== ""}
+      submitLabel={editedBottle ? "Save" : "Archive"}
+      hasUnsavedInput={editedBottle ? form.isEdited : salePrice !== ""}
       onClose={onClose}
     >
       <ChipRow>

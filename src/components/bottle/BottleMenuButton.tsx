@@ -7,7 +7,6 @@ import { type MenuItem, MenuSheet } from "@/components/overlay/MenuSheet";
 import { usePrompts } from "@/contexts/prompt-context";
 import { useSetting } from "@/hooks/use-catalog";
 import { useCommitChange } from "@/hooks/use-commit-change";
-import { useUnarchiveBottles } from "@/hooks/use-unarchive-bottles";
 import { deleteBottles } from "@/lib/domain/bottles";
 import { getBottleCurrency } from "@/lib/domain/valuation";
 import type { Bottle } from "@/lib/schemas/bottle";
@@ -16,7 +15,6 @@ import { ArchiveSheet } from "./ArchiveSheet";
 
 export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
   const commitChange = useCommitChange();
-  const requestUnarchive = useUnarchiveBottles();
   const defaultCurrency = useSetting("defaultCurrency");
   const { requestConfirmation, showToast } = usePrompts();
   const [openSheet, setOpenSheet] = useState<"menu" | "archive">();
@@ -39,13 +37,11 @@ export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
       icon: "content-copy",
       onPress: () => router.navigate(`/bottles/new?sourceBottleId=${bottle.id}`),
     },
-    bottle.archived
-      ? {
-          title: "Unarchive",
-          icon: "archive-arrow-up-outline",
-          onPress: () => requestUnarchive([bottle]),
-        }
-      : { title: "Archive", icon: "archive-outline", onPress: () => setOpenSheet("archive") },
+    {
+      title: bottle.archived ? "Edit archive details" : "Archive",
+      icon: "archive-outline",
+      onPress: () => setOpenSheet("archive"),
+    },
     { title: "Delete", icon: "trash-can-outline", isDestructive: true, onPress: requestDeletion },
   ];
 
@@ -62,6 +58,7 @@ export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
       {openSheet === "archive" && (
         <ArchiveSheet
           bottleIds={[bottle.id]}
+          editedBottle={bottle.archived ? bottle : undefined}
           defaultCurrency={getBottleCurrency(bottle) ?? defaultCurrency}
           onClose={() => setOpenSheet(undefined)}
         />

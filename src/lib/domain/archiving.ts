@@ -1,7 +1,7 @@
 import { toCalendarDate } from "@/lib/format/dates";
 import type { Bottle } from "@/lib/schemas/bottle";
 
-import { updateBottles } from "./bottles";
+import { editBottle, updateBottles } from "./bottles";
 import type { CatalogChange } from "./catalog-change";
 
 export type ArchiveInput = Pick<
@@ -16,6 +16,14 @@ export function archiveBottles(bottleIds: readonly string[], input: ArchiveInput
     const archivedAt = input.archivedAt ?? toCalendarDate(now);
     return { ...bottle, ...input, archived: true, archivedAt };
   });
+}
+
+/** Replaces all archive details of an archived bottle. It needs no free slot, unlike unarchiving. */
+export function editArchiveDetails(
+  bottleId: string,
+  { archivedAt, archiveReason, salePrice, saleCurrency }: ArchiveInput,
+): CatalogChange {
+  return editBottle(bottleId, { archivedAt, archiveReason, salePrice, saleCurrency });
 }
 
 export function unarchiveBottles(bottleIds: readonly string[]): CatalogChange {

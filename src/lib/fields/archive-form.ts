@@ -9,6 +9,7 @@ import {
   createDateField,
   createOptionalField,
   type FieldOptions,
+  formatNumberInput,
 } from "./field-schemas";
 
 type ArchiveFormValues = Record<keyof ArchiveInput, string>;
@@ -26,4 +27,17 @@ export function createArchiveFormSchema(
     .transform(({ salePrice, saleCurrency, ...fields }) =>
       salePrice === undefined ? fields : { ...fields, salePrice, saleCurrency },
     );
+}
+
+export function getArchiveFormValues(
+  details: ArchiveInput,
+  defaultCurrency: string,
+  options: FieldOptions,
+): ArchiveFormValues {
+  return {
+    archiveReason: details.archiveReason ?? "",
+    archivedAt: details.archivedAt ?? "",
+    salePrice: formatNumberInput(details.salePrice, options),
+    saleCurrency: details.saleCurrency ?? defaultCurrency,
+  };
 }

@@ -2,6 +2,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { CURRENCIES } from "@/lib/constants/currencies";
 import { CatalogRepository } from "@/lib/database/catalog-repository";
 import { createFakeStorageServices } from "@dev/fakes/fake-storage-services";
 import { getCatalogContent, restoreBytes } from "@test/support/backups";
@@ -67,4 +68,11 @@ describe("the version 1 stored database", () => {
 
     expect(getCatalogContent(services, catalog)).toEqual(expected.replacedContent);
   });
+});
+
+// ISO 4217 withdraws codes, and a record in an unknown currency can be neither totalled nor restored.
+it("knows every currency that version 1 could store", () => {
+  const storedCodes = readFixture("currency-codes.txt").toString().trim().split(/\s+/);
+
+  expect([...CURRENCIES.keys()]).toEqual(expect.arrayContaining(storedCodes));
 });

@@ -1,4 +1,4 @@
-import { archiveBottles, unarchiveBottles } from "@/lib/domain/archiving";
+import { archiveBottles, editArchiveDetails, unarchiveBottles } from "@/lib/domain/archiving";
 import { editBottle, finishBottle, moveBottles } from "@/lib/domain/bottles";
 import { applyToBottle, BOTTLE_ID } from "@test/support/bottle-changes";
 
@@ -67,6 +67,15 @@ describe("archiving", () => {
     const change = archiveBottles([BOTTLE_ID], { archiveReason: "gifted" });
 
     expect(applyToBottle({ archived: true, ...sale }, change)).toMatchObject(sale);
+  });
+
+  it("removes the sale price when the sale is corrected to a gift", () => {
+    const change = editArchiveDetails(BOTTLE_ID, { archiveReason: "gifted" });
+
+    expect(applyToBottle({ archived: true, ...sale }, change)).toMatchObject({
+      archiveReason: "gifted",
+      salePrice: undefined,
+    });
   });
 
   it("removes the sale when the bottle is unarchived", () => {
