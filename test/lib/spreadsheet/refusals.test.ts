@@ -62,6 +62,19 @@ it("refuses a workbook with a row past the limit", () => {
   expect(getRefusal(createWorkbookBytes({ Bottles: rows }))).toMatch(/20,000 rows/);
 });
 
+it("refuses a worksheet with too many rows before the workbook is parsed", () => {
+  const worksheetXml = '<row r="50000"><c r="A50000"><v>1</v></c></row><row r="50001"/>';
+  const unparsableBytes = zipSync({ "xl/worksheets/sheet1.xml": strToU8(worksheetXml) });
+
+  expect(getRefusal(unparsableBytes)).toMatch(/20,000 rows/);
+});
+
+it("accepts a workbook whose cells past the row limit are empty", () => {
+  const rows = [["Name"], ["Oban"], ...Array(20_000).fill([]), [""]];
+
+  expect(getRefusal(createWorkbookBytes({ Bottles: rows }))).toBeUndefined();
+});
+
 it("accepts 200 columns", () => {
   expect(getRefusal("a,".repeat(200))).toBeUndefined();
 });

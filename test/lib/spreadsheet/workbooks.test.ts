@@ -59,6 +59,17 @@ it.each([
   expect(bottle.purchase).toMatchObject({ price: 49.9, currency: expectedCurrency });
 });
 
+it.each([
+  ["#N/A", { t: "e", v: 0x2a }],
+  ["a zero shown as a dash", createNumberCell(0, '_("$"* 0.00_);_("$"* -0.00_);_("$"* "-"??_)')],
+])("reads %s as no value", async (_, cell) => {
+  expect((await importCell("Value", cell)).valueEntries).toEqual([]);
+});
+
+it("takes the unit of a size from its cell format", async () => {
+  expect((await importCell("Size", createNumberCell(50, '0" cl"'))).sizeMl).toBe(500);
+});
+
 it("never takes the fraction of a number cell for thousands", async () => {
   expect((await importCell("Price", 1.125)).purchase.price).toBe(1.125);
 });

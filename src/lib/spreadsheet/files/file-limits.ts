@@ -7,8 +7,9 @@ import { hasContent, type Sheet } from "../sheet";
 
 export const MAX_SPREADSHEET_BYTES = 25 * BYTES_PER_MEGABYTE;
 export const MAX_UNPACKED_BYTES = 200 * BYTES_PER_MEGABYTE;
-/** Excludes one header row. */
 const MAX_ROW_COUNT = 20_000;
+/** Allows for one header row. */
+export const MAX_ROW_NUMBER = MAX_ROW_COUNT + 1;
 const MAX_COLUMN_COUNT = 200;
 
 /** Parsers stop here. The margin detects data that continues past the limit after empty rows. */
@@ -27,7 +28,7 @@ export function createLimitError(limit: keyof typeof LIMIT_MESSAGES): UserFacing
 
 /** Throws if a cell beyond the row or column limit has content. */
 export function assertWithinSheetLimits(rows: Sheet["rows"]): void {
-  if (rows.slice(MAX_ROW_COUNT + 1).some((cells) => cells.some(hasContent))) {
+  if (rows.slice(MAX_ROW_NUMBER).some((cells) => cells.some(hasContent))) {
     throw createLimitError("rowCount");
   }
   if (rows.some((cells) => cells.slice(MAX_COLUMN_COUNT).some(hasContent))) {

@@ -1,4 +1,4 @@
-import { type CellObject, read, SSF, type WorkSheet } from "xlsx";
+import { type CellObject, read, SSF, utils, type WorkSheet } from "xlsx";
 
 import { formatExactDecimal } from "@/lib/format/decimal";
 
@@ -12,24 +12,33 @@ const DATE_1904_OFFSET = 1462;
 /** Spreadsheet programs show 15 significant digits, which hides floating-point residue. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-type NumberFormat = { isDate: boolean; isZeroPadded: boolean; unit: string };
+const SIZE_UNIT = /\b[mc]?l\b/i;
+
+type NumberFormat = {
+  isDate: boolean;
+  isZeroPadded: boolean;
+  showsZeroAsDash: boolean;
+  unit: string;
+};
 
 function parseNumberFormat(formatCode: string): NumberFormat {
   // In "[$€-407]" the dollar sign is syntax, and "_€" only reserves the width of the symbol.
   const literals = formatCode.replace(/\[\$([^\]-]*)[^\]]*\]|_./g, " $1 ").replace(/["\\]/g, "");
-  const currencyText = findCurrencyText(literals);
-  const currencyUnit = currencyText ? ` ${currencyText}` : "";
+  const unitText = findCurrencyText(literals) ?? SIZE_UNIT.exec(literals)?.[0];
+  const spacedUnit = unitText ? ` ${unitText}` : "";
   return {
     isDate: SSF.is_date(formatCode),
     isZeroPadded: /^0+(\.0+)?$/.test(formatCode),
-    unit: literals.includes("%") ? "%" : currencyUnit,
+    // The third section of a format code applies to zero.
+    showsZeroAsDash: formatCode.split(";")[2]?.includes('"-"') ?? false,
+    unit: literals.includes("%") ? "%" : spacedUnit,
   };
 }
 
 function createCellConverter(isDate1904: boolean): (cell: CellObject | undefined) => Cell {
   const formatCache = new Map<string, NumberFormat>();
   return (cell) => {
-    if (cell?.t === "e") return cell.w ?? "#ERROR!";
+    if (cell?.t === "e") return utils.format_cell(cell);
     if (typeof cell?.v !== "number") return String(cell?.v ?? "");
 
     const formatCode = String(cell.z ?? "General");
@@ -37,6 +46,7 @@ function createCellConverter(isDate1904: boolean): (cell: CellObject | undefined
     formatCache.set(formatCode, format);
     const date = format.isDate && convertSerialDate(cell.v + (isDate1904 ? DATE_1904_OFFSET : 0));
     if (date) return date;
+    if (cell.v === 0 && format.showsZeroAsDash) return "-";
 
     // A percent cell holds 0.46 for 46%, unless the format was applied after 46 was typed.
     const scaledValue = format.unit === "%" && cell.v <= 1 ? cell.v * 100 : cell.v;
