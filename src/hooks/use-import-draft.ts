@@ -37,7 +37,8 @@ export function useImportDraft(proposedMapping: TableMapping): ImportDraft {
   const { deviceInfo, getCurrentTime } = useServices();
   const { regionCode } = deviceInfo;
   const catalog = useCatalog((snapshot) => snapshot);
-  const { bottles } = catalog;
+  // The bottles from before the import, so that neither it nor its undo reads every row again.
+  const [bottles] = useState(catalog.bottles);
   const { defaultCurrency } = catalog.settings;
   const [mapping, setMapping] = useState(proposedMapping);
   const [selection, setSelection] = useState(DEFAULT_ROW_SELECTION);
