@@ -38,6 +38,7 @@ function formatValue(
     case "strengthAbv":
       return formatters.formatStrength(Number(value));
     case "sizeMl":
+    case "remainingMl":
       return formatters.formatVolume(Number(value));
     case "fillPercent":
       return formatFillPercent(Number(value));

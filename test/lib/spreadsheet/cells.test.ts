@@ -17,6 +17,10 @@ it.each([
   ["Size", "1,750 l", { sizeMl: 1750 }],
   ["Size", "Magnum", { sizeMl: 1500 }],
   ["Size (cl)", "50", { sizeMl: 500 }],
+  ["Size (mL)", "750", { sizeMl: 750 }],
+  ["Age", "6 years 4 months", { age: 6 }],
+  ["Age", "12.6", { age: 12 }],
+  ["Age", "12+", { age: 12 }],
   ["Age", "12-year-old", { age: 12 }],
   ["Age", "N.A.S.", { age: undefined }],
   ["Age", "0", { age: 0 }],
@@ -50,6 +54,9 @@ it.each([
   ["Price", "Fr. 89.–", { purchase: { price: 89, currency: "CHF" } }],
   ["Price", "$45 CAD", { purchase: { price: 45, currency: "CAD" } }],
   ["Price", "$ -", { purchase: undefined }],
+  ["Value", "~$150", { valueEntries: [{ amount: 150, currency: "USD" }] }],
+  ["Value", "CA$150", { valueEntries: [{ amount: 150, currency: "CAD" }] }],
+  ["Value", "CA $150", { valueEntries: [{ amount: 150, currency: "CAD" }] }],
   ["Price (€)", "45", { purchase: { price: 45, currency: "EUR" } }],
   ["Bought", "5. März 2024", { purchase: { date: "2024-03-05" } }],
   ["Bought", "17-Nov-23", { purchase: { date: "2023-11-17" } }],
@@ -83,6 +90,28 @@ it.each([
   const { plan } = await importColumn(header, [cell]);
 
   expect(plan.rejectedRows).toMatchObject([{ errors: [{ text: cell, reason: expectedReason }] }]);
+});
+
+it("converts the volume left to a fill level", async () => {
+  const { bottles } = await importContent("Name,Size,Remaining (ml)\nOban,700,70");
+
+  expect(bottles).toMatchObject([{ status: "open", fillPercent: 10 }]);
+});
+
+it("rejects a volume left without a bottle size", async () => {
+  const { plan } = await importColumn("Remaining (ml)", ["70"]);
+
+  expect(plan.rejectedRows[0].errors[0].reason).toMatch(/bottle size/);
+});
+
+it.each([
+  ["a total header", "Name,Qty,Total value\nOban,3,180", [60, 60, 60]],
+  ["quantity times price", "Name,Qty,Price,Value\nOban,2,40,80\nJura,2,30,60", [40, 40, 30, 30]],
+  ["one value that doubled", "Name,Qty,Price,Value\nOban,2,40,80\nJura,1,30,35", [80, 80, 35]],
+])("reads the value of each bottle with %s", async (_, text, expectedAmounts) => {
+  const { bottles } = await importContent(text);
+
+  expect(bottles.map(({ valueEntries }) => valueEntries[0].amount)).toEqual(expectedAmounts);
 });
 
 it("keeps a sealed bottle sealed below 100%", async () => {

@@ -81,6 +81,10 @@ describe("bare sizes", () => {
     expect(bottles.map(({ sizeMl }) => sizeMl)).toEqual(expectedSizes);
   });
 
+  it("does not ask when every answer gives the same sizes", async () => {
+    expect((await importColumn("Size", ["750", "1.75"])).questionHeaders).toEqual([]);
+  });
+
   it("asks whether 50 is ml or cl", async () => {
     expect((await importColumn("Size", ["50"])).questionHeaders).toEqual(["Size"]);
   });

@@ -22,6 +22,9 @@ it.each([
   ["Cask", "3107", "caskNumber"],
   ["Cask", "Oloroso butt", "caskType"],
   ["Finish", "Port", "caskType"],
+  ["Hammer Price", "£900", "price"],
+  ["Release", "2019", "bottlingYear"],
+  ["Remaining", "350", "remainingMl"],
   ["Date added", "2024-03-01", "skip"],
   ["Price per litre", "88", "skip"],
   ["MSRP", "60", "skip"],
@@ -61,6 +64,26 @@ it.each(["Expression", "Name"])("adds the distillery to a partial %s", async (he
     { name: "Lagavulin 16 Year Old", distillery: "Lagavulin" },
     { name: "Oban 14", distillery: "Oban" },
   ]);
+});
+
+it("takes expressions that are numbers as part of the name", async () => {
+  const { names } = await importContent("Distillery,Expression\nSpringbank,10\nGlenfarclas,105");
+
+  expect(names).toEqual(["Springbank 10", "Glenfarclas 105"]);
+});
+
+it("tells repeated headers apart by the group heading above them", async () => {
+  const { fields } = await importContent(
+    ",Valuation,,Purchase,\nName,Date,Price,Date,Price\nOban,2025-01-01,80,2020-01-01,55",
+  );
+
+  expect(fields).toEqual(["name", "valueDate", "value", "purchaseDate", "price"]);
+});
+
+it("does not take a summary above the table for its header", async () => {
+  const { names } = await importContent("Total cost,55,Total value,80\nName,Price,,\nOban,55,,");
+
+  expect(names).toEqual(["Oban"]);
 });
 
 it("pairs each of two currency columns with the amount before it", async () => {

@@ -133,6 +133,10 @@ export const FIELD_READERS = {
     "Use a fill level such as 75%, 3/4 or half.",
     shape.fillPercent,
   ),
+  remainingMl: createReader(
+    (text, { headerSizeUnit = "ml" }) => parseSize(text, headerSizeUnit),
+    "Use a volume such as 350 ml.",
+  ),
   openedAt: readDate,
   finishedAt: readDate,
   purchaseDate: readDate,

@@ -35,9 +35,9 @@ export const parseArchiveReason = createKeywordParser<ArchiveReason>([
 ]);
 
 export const parseStatus = createKeywordParser<StatusKeyword>([
-  ["sealed", "sealed closed unopened notopen notopened new mint bunker bunkered backup"],
+  ["sealed", "sealed closed c unopened notopen notopened new mint bunker bunkered backup"],
   ["sealed", "versiegelt geschlossen verschlossen ungeoffnet ungeoeffnet zu neu ovp"],
-  ["open", "open opened unsealed cracked drinking inuse started"],
+  ["open", "open opened o unsealed cracked drinking inuse started"],
   ["open", "offen geoffnet geoeffnet angebrochen anbruch auf"],
   ["finished", "finished empty emptied killed dead drank drunk consumed gone done"],
   ["finished", "leer geleert ausgetrunken getrunken"],

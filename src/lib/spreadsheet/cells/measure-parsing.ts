@@ -21,7 +21,9 @@ const COMMON_SIZES_ML = [50, 100, 200, 350, 375, ...FULL_SIZES_ML];
 /** The repetition in another unit that ends "46% (92 proof)" or "70cl / 700ml". */
 const SECOND_MEASURE = /(?<=[a-z%.]) ?[(/] ?\d.*$/i;
 const NO_AGE_STATEMENT = /^(nas|nv|noage(statement|stated)?|oa|ohne(alter|altersangabe)?|keine)$/;
-const APPROXIMATION_PREFIX = /^(~|about|approx|ca|etwa)\.? ?/i;
+/** The marks around an estimate, as in "~150", "ca. 40%" and "12+". "CAD" and "CA$" are currencies. */
+const APPROXIMATION = /^[~≈<>] ?|^(about|approx|circa|ca(?!d|n| ?\$)|est|etwa)\.? ?|\+$/gi;
+const MONTHS_SUFFIX = /(?<=[a-z]),? ?(and )?\d+ ?(m|mos?|months?|monate?)\.?$/i;
 const FRACTION = /^(\d+(?:[.,]\d+)?) ?(?:[/⁄]|out of|von) ?(\d+)(?: (?:full|left|voll))?$/i;
 
 const parseSizeKeyword = createKeywordParser([
@@ -53,16 +55,24 @@ export function parseBareNumber(text: string): number | null {
   return quantity?.unit === "" ? quantity.value : null;
 }
 
+export function stripApproximation(text: string): string {
+  return text.replace(APPROXIMATION, "");
+}
+
 function parseFractionPercent(text: string): number | null {
   const [, numerator = "", denominator] = FRACTION.exec(text) ?? [];
   const value = parseBareNumber(numerator);
   return value === null ? null : (value * 100) / Number(denominator);
 }
 
-/** Returns undefined for a whisky with no age statement. */
+/** Returns the completed years, as an age statement does, or undefined for a whisky with none. */
 export function parseAge(text: string): number | null | undefined {
   if (NO_AGE_STATEMENT.test(normalizeKeyword(text))) return undefined;
-  return parseAgeYears(text.replace(/(?<=\w)[-/](?=[a-z])/gi, " "), getOwnDecimalMark(text));
+  const yearsText = stripApproximation(text)
+    .replace(MONTHS_SUFFIX, "")
+    .replace(/(?<=\w)[-/](?=[a-z])/gi, " ");
+  const years = parseAgeYears(yearsText, getOwnDecimalMark(yearsText));
+  return years === null ? null : Math.floor(years);
 }
 
 export function parseStrength(text: string, unit: StrengthUnit | "mixed"): number | null {
@@ -100,7 +110,7 @@ export function parseMixedSize(text: string, defaultUnit: SizeUnit): number | nu
 
 /** Parses "75%", "3/4" or "half" into a percentage. `scale` is the bare number for a full bottle. */
 export function parseFill(cellText: string, scale: number | undefined): number | null {
-  const text = cellText.replace(APPROXIMATION_PREFIX, "");
+  const text = stripApproximation(cellText);
   const quantity = parseQuantity(text, getOwnDecimalMark(text));
   if (!quantity) return parseFractionPercent(text) ?? parseFillKeyword(text);
   if (quantity.unit) return /^%(full|left|voll)?$/.test(quantity.unit) ? quantity.value : null;

@@ -2,6 +2,8 @@ import { CURRENCIES } from "@/lib/constants/currencies";
 import type { DecimalMark } from "@/lib/format/decimal";
 import { parseQuantity } from "@/lib/format/quantity-parsing";
 
+import { stripApproximation } from "./measure-parsing";
+
 /** The ISO codes that a symbol can mean, the most likely first. Empty if no currency is named. */
 export type CurrencyCandidates = readonly string[];
 
@@ -63,7 +65,8 @@ export function findCurrencyText(text: string): string | undefined {
 
 /** Parses an amount such as "54,90 €", "GBP 18" or "1,150.00". */
 export function parseAmount(text: string, decimalMark: DecimalMark): ParsedAmount | null {
-  const quantity = parseQuantity(text.replace(AMOUNT_PUNCTUATION, ""), decimalMark);
+  const amountText = stripApproximation(text).replace(AMOUNT_PUNCTUATION, "");
+  const quantity = parseQuantity(amountText, decimalMark);
   if (!quantity) return null;
   const currencies = quantity.unit ? parseCurrency(quantity.unit) : [];
   return currencies && { amount: quantity.value, currencies };

@@ -7,6 +7,7 @@ import {
   isPossibleSize,
   METRIC_SIZE_UNITS,
   parseBareNumber,
+  parseMixedSize,
   parseSize,
 } from "../cells/measure-parsing";
 import { parseAmount } from "../cells/money-parsing";
@@ -89,14 +90,14 @@ export function detectSizeFormat(texts: readonly string[]): FormatDetection {
     return { format: { inferredSizeUnit }, scores };
   });
   const best = findBest(candidates, ({ scores }) => scores);
-  const [exampleText] = bareTexts;
-  if (!best?.scores.some(Boolean) || exampleText === undefined) return { format: {} };
+  if (!best?.scores.some(Boolean)) return { format: {} };
 
   const choices = candidates
     .filter(({ scores }) => scores.every((score, index) => score === best.scores[index]))
     .map(({ format }) => format);
-  return {
-    format: best.format,
-    question: choices.length > 1 ? { exampleText, choices } : undefined,
-  };
+  const exampleText = bareTexts.find((text) => {
+    const sizes = choices.map(({ inferredSizeUnit }) => parseMixedSize(text, inferredSizeUnit));
+    return new Set(sizes).size > 1;
+  });
+  return { format: best.format, question: exampleText ? { exampleText, choices } : undefined };
 }

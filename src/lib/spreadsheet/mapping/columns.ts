@@ -1,9 +1,8 @@
 import type { YieldIfDue } from "@/lib/domain/time-slicing";
-import type { SizeUnit } from "@/lib/format/quantity-parsing";
 
 import type { DateOrder } from "../cells/date-parsing";
 import type { ColumnFormat } from "../cells/field-readers";
-import { createKeywordParser, parseStatus, type StatusKeyword } from "../cells/keyword-parsing";
+import { parseStatus, type StatusKeyword } from "../cells/keyword-parsing";
 import { MIN_PROOF, parseBareNumber } from "../cells/measure-parsing";
 import { findCurrencyText, parseCurrency } from "../cells/money-parsing";
 import { getValueText } from "../cells/read-cell";
@@ -14,7 +13,12 @@ import {
   detectSizeFormat,
   type FormatDetection,
 } from "./ambiguous-formats";
-import { getHeaderWords, matchHeader, normalizeHeader } from "./header-matching";
+import {
+  findHeaderSizeUnit,
+  getHeaderWords,
+  matchHeader,
+  normalizeHeader,
+} from "./header-matching";
 import { type ImportField, isAmountField, isDateField, type MappedField } from "./import-fields";
 import type { Table } from "./table";
 import type { TableMapping } from "./table-mapping";
@@ -26,13 +30,6 @@ type ColumnContent = { header: string; field: MappedField; texts: string[]; type
 
 const MEASURE_FIELDS: readonly ImportField[] = ["strengthAbv", "sizeMl", "fillPercent", "rating"];
 const RATING_SCALES = [5, 10, 100];
-
-const parseSizeUnit = createKeywordParser<SizeUnit>([
-  ["ml", "ml"],
-  ["cl", "cl"],
-  ["l", "l litre litres liter liters"],
-  ["oz", "oz"],
-]);
 
 function collectContent(table: Table, index: number, field: MappedField): ColumnContent {
   const typedCells = new Set<string>();
@@ -93,9 +90,11 @@ function detectFormat(
   }
   switch (field) {
     case "sizeMl": {
-      const headerSizeUnit = getHeaderWords(header).map(parseSizeUnit).find(Boolean);
+      const headerSizeUnit = findHeaderSizeUnit(header);
       return headerSizeUnit ? { format: { headerSizeUnit } } : detectSizeFormat(texts);
     }
+    case "remainingMl":
+      return { format: { headerSizeUnit: findHeaderSizeUnit(header) } };
     case "fillPercent": {
       if (isOwnExport) return { format: { scale: 100 } };
       return { format: getBareNumbers(texts).every((value) => value <= 1) ? { scale: 1 } : {} };

@@ -1,7 +1,13 @@
 import { findBest, isTypical } from "../ranking";
 import { fitsField, guessField, sampleColumn } from "./field-fit";
 import { COMMUNITY_HEADERS } from "./header-aliases";
-import { getNamePosition, type HeaderMatch, matchHeader, normalizeHeader } from "./header-matching";
+import {
+  findHeaderSizeUnit,
+  getNamePosition,
+  type HeaderMatch,
+  matchHeader,
+  normalizeHeader,
+} from "./header-matching";
 import {
   type ImportField,
   isMultiColumnField,
@@ -18,6 +24,16 @@ const ADJACENT_CURRENCY_FIELDS: Partial<Record<ImportField, MappedField>> = {
   salePrice: "saleCurrency",
 };
 
+function listPossibleFields(
+  header: string,
+  { alias, fields }: HeaderMatch,
+  hasTastingColumns: boolean,
+): readonly MappedField[] {
+  // Without a nose or palate beside it, "Finish" is the cask finish.
+  if (alias === "finish" && !hasTastingColumns) return ["caskType"];
+  return fields[0] === "fillPercent" && findHeaderSizeUnit(header) ? ["remainingMl"] : fields;
+}
+
 function matchColumns(table: Table): Candidate[] {
   const headerKeys = table.headers.map(normalizeHeader);
   const ignoredKeys = headerKeys.flatMap((key) => COMMUNITY_HEADERS.get(key) ?? []);
@@ -29,10 +45,8 @@ function matchColumns(table: Table): Candidate[] {
   return table.headers.map((header, index) => {
     const match = matches[index];
     const samples = sampleColumn(table, index);
-    // Without a nose or palate beside it, "Finish" is the cask finish.
-    const fields =
-      match?.alias === "finish" && !hasTastingColumns ? ["caskType" as const] : match?.fields;
-    const field = fields?.find((candidate) => fitsField(samples, candidate)) ?? fields?.[0];
+    const fields = match ? listPossibleFields(header, match, hasTastingColumns) : [];
+    const field = fields.find((candidate) => fitsField(samples, candidate)) ?? fields[0];
     const isOtherUnit = field === "strengthUnit" && !fitsField(samples, field);
     return { header, samples, match, field: field && !isOtherUnit ? field : "skip" };
   });

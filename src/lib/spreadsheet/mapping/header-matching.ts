@@ -1,6 +1,7 @@
+import type { SizeUnit } from "@/lib/format/quantity-parsing";
 import { normalizeText } from "@/lib/format/text";
 
-import { parseCategory, parseStatus } from "../cells/keyword-parsing";
+import { createKeywordParser, parseCategory, parseStatus } from "../cells/keyword-parsing";
 import { parseCurrency } from "../cells/money-parsing";
 import { type Cell, getCellText } from "../sheet";
 import { HEADER_ALIASES, NAME_PREFIX_ALIASES, NAME_SUFFIX_ALIASES } from "./header-aliases";
@@ -12,6 +13,8 @@ export type HeaderMatch = { alias: string; fields: readonly MappedField[]; rank:
 const MAX_HEADER_LENGTH = 60;
 const PERCENT_HEADER = /^(?=.*%)\W*(vol(umen?)?)?\W*$/i;
 const UNIT_WORD = /^(ml|cl|l|oz|litres?|liters?|years?|yrs|jahren?|vol|abv|percent|pct|in|each)$/;
+/** Needs two lower-case letters, so that "mL" stays one word. */
+const CAMEL_CASE_BOUNDARY = /([a-z]{2})([A-Z])/g;
 const QUALIFIER = /^(bottle|whiske?y|product|my|current|meine?|flaschen)|(name|perbottle)$/g;
 
 const MATCHES_BY_ALIAS = new Map(
@@ -20,15 +23,28 @@ const MATCHES_BY_ALIAS = new Map(
   ).map((match, rank): [string, HeaderMatch] => [match.alias, { ...match, rank }]),
 );
 
+const parseSizeUnit = createKeywordParser<SizeUnit>([
+  ["ml", "ml"],
+  ["cl", "cl"],
+  ["l", "l litre litres liter liters"],
+  ["oz", "oz"],
+]);
+
 /** Splits a header into lower-case words without accents. "#" becomes "no". */
 export function getHeaderWords(header: string): string[] {
-  const spacedHeader = header.normalize("NFKC").replace(/([a-z])([A-Z])/g, "$1 $2");
+  const spacedHeader = header.normalize("NFKC").replace(CAMEL_CASE_BOUNDARY, "$1 $2");
   const text = normalizeText(spacedHeader).replaceAll("#", " no ");
   return text.match(/[a-z]+|\d+/g) ?? [];
 }
 
 export function normalizeHeader(header: string): string {
   return getHeaderWords(header).join("");
+}
+
+export function findHeaderSizeUnit(header: string): SizeUnit | undefined {
+  return getHeaderWords(header)
+    .map(parseSizeUnit)
+    .find((unit) => unit !== null);
 }
 
 function findAlias(header: string): HeaderMatch | undefined {

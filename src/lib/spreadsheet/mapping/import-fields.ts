@@ -16,6 +16,7 @@ const LABELS_BY_GROUP = {
   "On the shelf": {
     status: "Status",
     fillPercent: "Fill level",
+    remainingMl: "Volume left",
     location: "Location",
     openedAt: "Date opened",
     finishedAt: "Date finished",

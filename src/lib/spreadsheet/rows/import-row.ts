@@ -1,5 +1,5 @@
 import type { MappedColumn } from "../mapping/columns";
-import { type FieldValues, isAmountField } from "../mapping/import-fields";
+import type { FieldValues } from "../mapping/import-fields";
 import type { TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
 import { createRowKeys, type RowKeys } from "./duplicates";
@@ -9,9 +9,9 @@ import {
   getStatedQuantity,
   type RowDetails,
 } from "./row-details";
-import { getRowAmounts, type RowAmounts } from "./row-money";
+import { getRowAmounts, listAmountColumns, type RowAmounts } from "./row-money";
 import { type CellError, createRowReader } from "./row-reader";
-import { findOverflowError, isIgnoredRow } from "./row-structure";
+import { findOverflowError, findTitleError, isIgnoredRow } from "./row-structure";
 
 /** A row that describes one or more identical bottles. */
 export type ImportRow = {
@@ -33,7 +33,7 @@ export function createRowConverter(
   today: string,
 ): (row: TableRow) => ImportRow | undefined {
   const readRow = createRowReader(columns, { today, isVerbatim: mapping.table.isOwnExport });
-  const amountColumns = columns.filter(({ field }) => isAmountField(field));
+  const amountColumns = listAmountColumns(columns, mapping.table);
 
   return (row) => {
     const content = readRow(row);
@@ -44,15 +44,17 @@ export function createRowConverter(
     const { values } = content;
     const details = getRowDetails(content);
     const blockingErrors = findBlockingErrors(details, content);
-    const purchase = { date: values.purchaseDate, price: values.price?.amount };
+    // A quantity of 0 records one bottle that has been drunk.
+    const quantity = Math.max(1, getStatedQuantity(values));
+    const amounts = getRowAmounts(values, quantity, amountColumns);
+    const purchase = { date: values.purchaseDate, price: amounts.price?.amount };
     return {
       rowNumber: row.rowNumber,
-      // A quantity of 0 records one bottle that has been drunk.
-      quantity: Math.max(1, getStatedQuantity(values)),
+      quantity,
       details,
       values,
-      amounts: getRowAmounts(values, amountColumns),
-      errors: blockingErrors.concat(content.errors),
+      amounts,
+      errors: blockingErrors.concat(content.errors, findTitleError(row, mapping.table) ?? []),
       isImportable: details.name !== "" && blockingErrors.length === 0,
       keys: createRowKeys(row.cells, details, purchase),
     };

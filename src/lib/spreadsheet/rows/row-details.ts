@@ -1,8 +1,8 @@
 import { ARCHIVE_REASONS, type SealStatus } from "@/lib/constants/bottle-options";
 import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from "@/lib/constants/limits";
 import type { ArchiveInput } from "@/lib/domain/archiving";
-import type { BottleDetails } from "@/lib/schemas/bottle";
 import { formatInteger } from "@/lib/format/text";
+import type { BottleDetails } from "@/lib/schemas/bottle";
 
 import { FIELD_LABELS, type FieldValues } from "../mapping/import-fields";
 import type { CellError, RowContent } from "./row-reader";

@@ -1,3 +1,4 @@
+import { roundToDigits } from "@/lib/format/decimal";
 import type { Money } from "@/lib/format/money";
 
 import {
@@ -6,7 +7,9 @@ import {
   resolveCurrency,
 } from "../cells/money-parsing";
 import type { MappedColumn } from "../mapping/columns";
-import { AMOUNT_FIELDS, type AmountField, type FieldValues } from "../mapping/import-fields";
+import { type AmountField, type FieldValues, isAmountField } from "../mapping/import-fields";
+import { isLineTotalColumn } from "../mapping/line-totals";
+import type { Table } from "../mapping/table";
 import { findBest } from "../ranking";
 
 const CURRENCY_FIELDS = {
@@ -15,32 +18,43 @@ const CURRENCY_FIELDS = {
   salePrice: "saleCurrency",
 } as const;
 
-/** Returns what the file says about the currency of an amount, from its cell outwards to its row. */
-function getNamedCurrencies(
-  values: FieldValues,
-  field: AmountField,
-  amountColumns: readonly MappedColumn[],
-): CurrencyCandidates {
-  return resolveCurrency([
-    values[field]?.currencies,
-    values[CURRENCY_FIELDS[field]],
-    amountColumns.find((column) => column.field === field)?.format.headerCurrencies,
-    values.currency,
-    values.price?.currencies,
-  ]);
-}
-
+/** The amounts for one bottle of a row. */
 export type RowAmounts = Partial<Record<AmountField, ParsedAmount>>;
+
+type AmountColumn = {
+  field: AmountField;
+  headerCurrencies: CurrencyCandidates | undefined;
+  isLineTotal: boolean;
+};
+
+export function listAmountColumns(columns: readonly MappedColumn[], table: Table): AmountColumn[] {
+  return columns.flatMap((column) => {
+    const { field, format } = column;
+    if (!isAmountField(field)) return [];
+    const isLineTotal = isLineTotalColumn(column, columns, table);
+    return [{ field, headerCurrencies: format.headerCurrencies, isLineTotal }];
+  });
+}
 
 export function getRowAmounts(
   values: FieldValues,
-  amountColumns: readonly MappedColumn[],
+  quantity: number,
+  amountColumns: readonly AmountColumn[],
 ): RowAmounts {
   const amounts: RowAmounts = {};
-  for (const field of AMOUNT_FIELDS) {
-    const amount = values[field]?.amount;
-    if (amount === undefined) continue;
-    amounts[field] = { amount, currencies: getNamedCurrencies(values, field, amountColumns) };
+  for (const { field, headerCurrencies, isLineTotal } of amountColumns) {
+    const cellAmount = values[field];
+    if (!cellAmount) continue;
+    amounts[field] = {
+      amount: isLineTotal ? roundToDigits(cellAmount.amount / quantity, 2) : cellAmount.amount,
+      currencies: resolveCurrency([
+        cellAmount.currencies,
+        values[CURRENCY_FIELDS[field]],
+        headerCurrencies,
+        values.currency,
+        values.price?.currencies,
+      ]),
+    };
   }
   return amounts;
 }

@@ -35,6 +35,7 @@ type ColumnReader = MappedColumn & {
 
 const NAME_POSITIONS = ["prefix", "main", "suffix"];
 const UNKNOWN_CURRENCY_REASON = "Its currency isn't known.";
+const UNKNOWN_SIZE_REASON = "It needs a bottle size that can hold it.";
 
 /** Most columns repeat a few values, so each different cell is parsed and validated once. */
 function createColumnReader(column: MappedColumn, options: ReaderOptions): ColumnReader {
@@ -97,6 +98,31 @@ function addError(content: RowContent, reader: ColumnReader, row: TableRow, reas
   else content.errors.push({ field, label, text, reason });
 }
 
+/** Without its bad currency cell, an amount would be stored in a currency that the row contradicts. */
+function rejectAmountsWithoutCurrency(
+  content: RowContent,
+  readers: readonly ColumnReader[],
+  row: TableRow,
+): void {
+  if (!content.errors.some(({ field }) => isCurrencyField(field))) return;
+  for (const reader of readers) {
+    const { field } = reader;
+    if (!isAmountField(field) || content.values[field]?.currencies.length !== 0) continue;
+    content.values[field] = undefined;
+    addError(content, reader, row, UNKNOWN_CURRENCY_REASON);
+  }
+}
+
+function convertVolumeToFill(content: RowContent, reader: ColumnReader, row: TableRow): void {
+  const { remainingMl, sizeMl, fillPercent } = content.values;
+  if (remainingMl === undefined || fillPercent !== undefined) return;
+  if (sizeMl !== undefined && remainingMl >= 0 && remainingMl <= sizeMl) {
+    content.values.fillPercent = (remainingMl * 100) / sizeMl;
+  } else {
+    addError(content, reader, row, UNKNOWN_SIZE_REASON);
+  }
+}
+
 function getNameOrder({ field, header }: MappedColumn): number {
   if (field === "distilleryAndName") return -1;
   return NAME_POSITIONS.indexOf(field === "name" ? getNamePosition(header) : "main");
@@ -122,6 +148,7 @@ export function createRowReader(
   const readers = columns
     .map((column) => createColumnReader(column, options))
     .sort((left, right) => getNameOrder(left) - getNameOrder(right));
+  const volumeReader = readers.find(({ field }) => field === "remainingMl");
 
   return (row) => {
     const content: RowContent = { values: {}, statuses: [], noteLines: [], errors: [] };
@@ -131,16 +158,8 @@ export function createRowReader(
       if ("reason" in result) addError(content, reader, row, result.reason);
       else if (result.value !== undefined) addValue(content, reader, result.value);
     }
-
-    // Without its currency cell, an amount would be stored in a currency that the row contradicts.
-    if (content.errors.some(({ field }) => isCurrencyField(field))) {
-      for (const reader of readers) {
-        const { field } = reader;
-        if (!isAmountField(field) || content.values[field]?.currencies.length !== 0) continue;
-        content.values[field] = undefined;
-        addError(content, reader, row, UNKNOWN_CURRENCY_REASON);
-      }
-    }
+    rejectAmountsWithoutCurrency(content, readers, row);
+    if (volumeReader) convertVolumeToFill(content, volumeReader, row);
     return content;
   };
 }

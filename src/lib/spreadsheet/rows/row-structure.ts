@@ -5,11 +5,28 @@ import { type Cell, getCellText, getCellTexts, hasContent } from "../sheet";
 import type { CellError, RowContent } from "./row-reader";
 
 const TOTAL_WORD = "((grand|sub)[ -]?)?totals?|sum|average|(gesamt|zwischen)?summe|(ins)?gesamt";
-const TOTAL_NOUN = "bottles?|values?|cost|price|paid|spent|spend|collection|wert|preis|flaschen";
-const TOTAL_LABEL = new RegExp(`^(${TOTAL_WORD})( ?(${TOTAL_NOUN}))*([^a-z]*|[:(].*| \\(.*)$`, "i");
+const TOTAL_NOUN =
+  "bottles?|values?|cost|price|paid|spent|spend|collection|amount|due|wert|preis|betrag|flaschen";
+/** What can follow a label: a figure, or a remark such as "(estimate)" or "as of March". */
+const LABEL_REMARK = "[^a-z]*|( ?[:(]| [-–—] | (as of|as at|to date|in[ck]l?|excl?)\\b).*";
+const TOTAL_LABEL = new RegExp(`^(${TOTAL_WORD})( ?(${TOTAL_NOUN}))*(${LABEL_REMARK})$`, "i");
 /** As Excel's Subtotal command writes it: "Islay Total". */
 const GROUP_TOTAL_LABEL = / (total|subtotal|ergebnis)$/i;
-const SUMMABLE_FIELDS: readonly string[] = [...AMOUNT_FIELDS, "quantity", "currency"];
+const CHARGE_WORD =
+  "shipping|delivery|postage|insurance|vat(?!.{0,2}69)|(sales )?tax|commission|buyer.?s premium|versand|mwst";
+/** An invoice line that is no bottle. VAT 69 is a whisky. */
+const CHARGE_LABEL = new RegExp(
+  `^(${CHARGE_WORD})( fees?| charges?|kosten)?(${LABEL_REMARK})$`,
+  "i",
+);
+/** The fields of a total row: those that can hold its label, and those that can be summed. */
+const TOTAL_ROW_FIELDS: readonly string[] = [
+  "name",
+  "distillery",
+  ...AMOUNT_FIELDS,
+  "quantity",
+  "currency",
+];
 
 function isRepeatedHeader({ cells }: TableRow, { sheet, headerRowNumber }: Table): boolean {
   const headerCells = headerRowNumber === null ? undefined : sheet.rows[headerRowNumber - 1];
@@ -22,35 +39,49 @@ function hasTotalLabel(cells: readonly Cell[]): boolean {
   return getCellTexts(cells).some((text) => TOTAL_LABEL.test(text));
 }
 
-function hasOnlySums({ values, errors, noteLines }: RowContent): boolean {
+function hasOnlySums({ values, errors }: RowContent): boolean {
   const fields = [...Object.keys(values), ...errors.map(({ field }) => field)];
-  return (
-    noteLines.length === 0 &&
-    fields.every((field) => field === "name" || SUMMABLE_FIELDS.includes(field))
-  );
+  return fields.every((field) => TOTAL_ROW_FIELDS.includes(field));
 }
 
 function isTotalRow(row: TableRow, content: RowContent, { sheet }: Table): boolean {
-  const { name, category } = content.values;
+  const { name, distillery, category } = content.values;
   // A total has no category, so a bottle that is named "Total" survives an export.
   if (category !== undefined) return false;
   if (name !== undefined && !isNumericCell(name)) {
-    return TOTAL_LABEL.test(name) || (GROUP_TOTAL_LABEL.test(name) && hasOnlySums(content));
+    if (TOTAL_LABEL.test(name)) return true;
+    const hasLabel =
+      GROUP_TOTAL_LABEL.test(name) ||
+      CHARGE_LABEL.test(name) ||
+      hasTotalLabel(row.cells.slice(0, 1));
+    return hasLabel && hasOnlySums(content);
   }
   if (hasTotalLabel(row.cells)) return true;
   // A sum without a label ends a block of rows. Elsewhere it is a bottle that lacks its name.
   const nextCells = sheet.rows[row.rowNumber] ?? [];
   const isEndOfBlock = !nextCells.some(hasContent) || hasTotalLabel(nextCells);
-  return name === undefined && isEndOfBlock && hasOnlySums(content);
+  return (name ?? distillery) === undefined && isEndOfBlock && hasOnlySums(content);
+}
+
+/** The unused rows of a template still hold the results of its formulas: 0, or an error. */
+function isEmptyRow({ values, errors, noteLines }: RowContent): boolean {
+  return (
+    values.name === undefined &&
+    noteLines.length === 0 &&
+    errors.every(({ text }) => text.startsWith("#")) &&
+    Object.keys(values).length ===
+      AMOUNT_FIELDS.filter((field) => values[field]?.amount === 0).length
+  );
 }
 
 /** Returns whether a row is no bottle: empty in every mapped column, a total, or the header again. */
 export function isIgnoredRow(row: TableRow, content: RowContent, table: Table): boolean {
-  const { values, errors, noteLines } = content;
-  const isEmpty =
-    values.name === undefined &&
-    Object.keys(values).length + errors.length + noteLines.length === 0;
-  return isEmpty || isRepeatedHeader(row, table) || isTotalRow(row, content, table);
+  return isEmptyRow(content) || isRepeatedHeader(row, table) || isTotalRow(row, content, table);
+}
+
+export function findTitleError(row: TableRow, table: Table): CellError | undefined {
+  if (!table.possibleTitleRows.includes(row)) return undefined;
+  return { field: "name", label: "", text: "", reason: "This looks like a title, not a bottle." };
 }
 
 /** Reports cells past the end of a CSV header, which an unquoted separator pushes there. */
