@@ -57,6 +57,7 @@ it.each([
   ["Value", "~$150", { valueEntries: [{ amount: 150, currency: "USD" }] }],
   ["Value", "CA$150", { valueEntries: [{ amount: 150, currency: "CAD" }] }],
   ["Value", "CA $150", { valueEntries: [{ amount: 150, currency: "CAD" }] }],
+  ["Price (all in)", "45", { purchase: { price: 45, currency: "GBP" } }],
   ["Price (€)", "45", { purchase: { price: 45, currency: "EUR" } }],
   ["Bought", "5. März 2024", { purchase: { date: "2024-03-05" } }],
   ["Bought", "17-Nov-23", { purchase: { date: "2023-11-17" } }],
@@ -65,6 +66,7 @@ it.each([
   ["Bought", "2024-01-31T23:30:00-08:00", { purchase: { date: "2024-01-31" } }],
   ["My rating", "88", { journalEntries: [{ rating: 88 }] }],
   ["Rating", "4.5/5", { journalEntries: [{ rating: 90 }] }],
+  ["Rating (out of 20)", "17", { journalEntries: [{ rating: 85 }] }],
   ["Nose", "Wax, brine", { journalEntries: [{ nose: "Wax, brine", date: "2027-01-09" }] }],
 ])("reads %s %j", async (header, cell, expectedFields) => {
   const { bottles } = await importColumn(header, [cell]);

@@ -21,12 +21,15 @@ it.each([
   ["Bought", "2019", "notes"],
   ["Cask", "3107", "caskNumber"],
   ["Cask", "Oloroso butt", "caskType"],
+  ["Cask", "1st-fill", "caskType"],
   ["Finish", "Port", "caskType"],
   ["Hammer Price", "£900", "price"],
   ["Release", "2019", "bottlingYear"],
   ["Remaining", "350", "remainingMl"],
   ["Date added", "2024-03-01", "skip"],
   ["Price per litre", "88", "skip"],
+  ["Preis/l", "88", "skip"],
+  ["Cost (per dram)", "2", "skip"],
   ["MSRP", "60", "skip"],
 ])("maps %j above %j to %s", async (header, cell, expectedField) => {
   expect((await importColumn(header, [cell])).fields).toEqual(["name", expectedField]);

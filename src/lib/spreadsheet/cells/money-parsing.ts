@@ -47,6 +47,8 @@ const CURRENCIES_BY_SPELLING = new Map(
 );
 
 const CURRENCY_TOKEN = /\b[a-z]{1,3}\$|[a-zÀ-ž]+|[$£€¥₹₩₪₺₽₴฿円元]/gi;
+/** ISO 4217 codes that a header far more often uses as words: "Price (all in)". */
+const ENGLISH_WORD_CODE = /^(all|top)$/i;
 const CODE_WITH_SYMBOL = /^[$£€¥]?([a-z]{3})[$£€¥]?$/;
 /** The period of "kr. 399", and the dash of the German "54,-". */
 const AMOUNT_PUNCTUATION = /(?<=[a-z])\.|(?<=\d)[.,:][-–—]+/gi;
@@ -60,7 +62,9 @@ export function parseCurrency(text: string): CurrencyCandidates | null {
 
 /** Returns the last part of a header or cell format that names a currency. */
 export function findCurrencyText(text: string): string | undefined {
-  return text.match(CURRENCY_TOKEN)?.findLast((token) => parseCurrency(token));
+  return text
+    .match(CURRENCY_TOKEN)
+    ?.findLast((token) => !ENGLISH_WORD_CODE.test(token) && parseCurrency(token));
 }
 
 /** Parses an amount such as "54,90 €", "GBP 18" or "1,150.00". */

@@ -29,7 +29,7 @@ export type MappedColumn = FormatDetection & { index: number; header: string; fi
 type ColumnContent = { header: string; field: MappedField; texts: string[]; typedTexts: string[] };
 
 const MEASURE_FIELDS: readonly ImportField[] = ["strengthAbv", "sizeMl", "fillPercent", "rating"];
-const RATING_SCALES = [5, 10, 100];
+const RATING_SCALES = [5, 10, 20, 100];
 
 function collectContent(table: Table, index: number, field: MappedField): ColumnContent {
   const typedCells = new Set<string>();

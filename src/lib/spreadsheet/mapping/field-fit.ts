@@ -12,7 +12,7 @@ const LENIENT_FORMAT: ColumnFormat = { strengthUnit: "mixed", headerStatus: "own
 /** Conditions beyond being readable, which tell apart the fields that one header can mean. */
 const FIT_CONDITIONS: Partial<Record<MappedField, (text: string) => boolean>> = {
   name: (text) => !isNumericCell(text),
-  caskNumber: (text) => /^\S*\d\S*$|^(#|no\.?) ?\d/i.test(text),
+  caskNumber: (text) => /^\S*\d\S*$|^(#|no\.?) ?\d/i.test(text) && !/fill/i.test(text),
   strengthUnit: (text) => /%|vol|abv|proof/i.test(text),
   sizeMl: (text) => isCommonSize(parseMixedSize(text, "ml")) || /[lz]$/i.test(text),
   quantity: (text) => (parseBareNumber(text) ?? 0) < 50,

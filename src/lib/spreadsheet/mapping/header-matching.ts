@@ -12,6 +12,9 @@ export type HeaderMatch = { alias: string; fields: readonly MappedField[]; rank:
 
 const MAX_HEADER_LENGTH = 60;
 const PERCENT_HEADER = /^(?=.*%)\W*(vol(umen?)?)?\W*$/i;
+/** A price for a volume is not the price of the bottle: "Preis/l", "Cost (per dram)". */
+const RATE_HEADER =
+  /(price|cost|preis|kosten).*(\/|\b(per|pro|je) ) ?[\d.,]* ?([mc]?l|lit(er|re)|oz|dram|pour|shot|glass?)\b/i;
 const UNIT_WORD = /^(ml|cl|l|oz|litres?|liters?|years?|yrs|jahren?|vol|abv|percent|pct|in|each)$/;
 /** Needs two lower-case letters, so that "mL" stays one word. */
 const CAMEL_CASE_BOUNDARY = /([a-z]{2})([A-Z])/g;
@@ -59,7 +62,8 @@ function findAlias(header: string): HeaderMatch | undefined {
 
 /** Matches the whole header, or else its part before a bracket or slash: "Distillery / Bottler". */
 export function matchHeader(header: string): HeaderMatch | undefined {
-  if (header === "" || header.length > MAX_HEADER_LENGTH) return undefined;
+  if (header === "" || header.length > MAX_HEADER_LENGTH || RATE_HEADER.test(header))
+    return undefined;
   if (PERCENT_HEADER.test(header)) return MATCHES_BY_ALIAS.get("percent");
   return findAlias(header) ?? findAlias(header.replace(/[(（[/][^]*/, ""));
 }
