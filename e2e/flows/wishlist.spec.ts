@@ -10,5 +10,5 @@ test("deletes a wish by swiping its card", async ({ page }) => {
   await page.getByText("Delete", { exact: true }).tap();
   await getButton(page, "Delete").click();
 
-  await expect(page.getByText("Not on your hunt list")).toBeVisible();
+  await expect(page.getByText("Not on your wishlist")).toBeVisible();
 });

@@ -18,7 +18,7 @@ export function useAddPhotos(bottle: Bottle): AddPhotosActions {
   const services = useServices();
   const getCatalog = useGetCatalog();
   const commitChange = useCommitChange();
-  const { pickPhotos } = usePhotoPicker();
+  const pickPhotos = usePhotoPicker();
   const { showToast } = usePrompts();
 
   const { mutate, isPending } = useMutation({

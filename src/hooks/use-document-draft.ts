@@ -43,7 +43,7 @@ async function pickFileDraft(filePicker: FilePicker): Promise<DocumentDraft | un
 
 export function useDocumentDraft(): DocumentDraftActions {
   const { filePicker } = useServices();
-  const { pickPhotos } = usePhotoPicker();
+  const pickPhotos = usePhotoPicker();
   const { showToast } = usePrompts();
 
   const { data, isPending, mutate, reset } = useMutation({

@@ -28,7 +28,7 @@ type FormPhotos = {
 
 export function useFormPhotos(form: EditorForm<BottleFormValues>, target: DraftTarget): FormPhotos {
   const { keyValueStore } = useServices();
-  const { pickPhotos } = usePhotoPicker();
+  const pickPhotos = usePhotoPicker();
   const [pendingPurpose, setPendingPurpose] = useState<PhotoPurpose>();
   const [labelPhoto, setLabelPhoto] = useState<PickedPhoto>();
   // False while a picker is open: an unmount at that time means that Android closed the activity.

@@ -18,17 +18,14 @@ export const PHOTO_FAILED_TOAST: Toast = {
   isError: true,
 };
 
-type PhotoPickerActions = {
-  /** Resolves to no photos after a cancel, a denial or a failure. It explains the last two. */
-  pickPhotos: (source: PhotoSource, maxCount?: number) => Promise<PickedPhoto[]>;
-  isPicking: boolean;
-};
+/** Resolves to no photos after a cancel, a denial or a failure. It explains the last two. */
+type PickPhotos = (source: PhotoSource, maxCount?: number) => Promise<PickedPhoto[]>;
 
-export function usePhotoPicker(): PhotoPickerActions {
+export function usePhotoPicker(): PickPhotos {
   const { photoPicker } = useServices();
   const { requestConfirmation, showToast } = usePrompts();
 
-  const { mutateAsync, isPending } = useMutation({
+  const { mutateAsync } = useMutation({
     mutationFn: async ({ source, maxCount }: { source: PhotoSource; maxCount: number }) => {
       const result = await photoPicker.pickPhotos(source, maxCount);
       if (result.status === "denied" && (await requestConfirmation(CAMERA_DENIED_CONFIRMATION))) {
@@ -39,8 +36,5 @@ export function usePhotoPicker(): PhotoPickerActions {
     onError: () => showToast(PHOTO_FAILED_TOAST),
   });
 
-  return {
-    pickPhotos: (source, maxCount = 1) => mutateAsync({ source, maxCount }).catch(() => []),
-    isPicking: isPending,
-  };
+  return (source, maxCount = 1) => mutateAsync({ source, maxCount }).catch(() => []);
 }

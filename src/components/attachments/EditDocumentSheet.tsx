@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
-import { ActionButton } from "@/components/ActionButton";
+import { DeleteRecordButton } from "@/components/form/DeleteRecordButton";
 import { FormSheet } from "@/components/form/FormSheet";
-import { usePrompts } from "@/contexts/prompt-context";
 import { useCommitChange } from "@/hooks/use-commit-change";
 import { useEditorForm } from "@/hooks/use-editor-form";
 import { deleteDocument, editDocument } from "@/lib/domain/documents";
@@ -19,28 +18,26 @@ export function EditDocumentSheet({
   onClose,
 }: EditDocumentSheetProps): ReactNode {
   const commitChange = useCommitChange();
-  const { requestConfirmation } = usePrompts();
+
   const form = useEditorForm({
     initialValues: { kind, title },
     createSchema: createDocumentFormSchema,
     onSave: (details) => commitChange(editDocument(bottleId, id, details)),
   });
 
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this document?",
-      message: `${title} will be removed from Dunnage. This can't be undone.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      await form.completeWithAction(() => commitChange(deleteDocument(bottleId, id)));
-  }
-
   return (
     <FormSheet form={form} title="Edit document" submitLabel="Save document" onClose={onClose}>
       <DocumentFields form={form} />
-      <ActionButton variant="destructiveText" label="Delete document" onPress={requestDeletion} />
+      <DeleteRecordButton
+        form={form}
+        variant="text"
+        label="Delete document"
+        confirmation={{
+          title: "Delete this document?",
+          message: `${title} will be removed from Dunnage. This can't be undone.`,
+        }}
+        change={deleteDocument(bottleId, id)}
+      />
     </FormSheet>
   );
 }

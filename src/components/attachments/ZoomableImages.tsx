@@ -16,7 +16,7 @@ const MAX_ZOOM_SCALE = 5;
 const MISSING_IMAGE_VIEW = (
   <EmptyStateView
     illustration={<IconCircle icon="image-off-outline" tone="neutral" size={64} />}
-    title="Can't show this picture"
+    title="Can't show this photo"
     message="Its file is missing or damaged. Delete it and add it again."
   />
 );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { NoticeBanner } from "@/components/NoticeBanner";
+import { ScrollTarget } from "@/components/ScrollTarget";
 import { useBackup } from "@/contexts/backup-context";
 import { useCreatedBackup } from "@/hooks/use-created-backup";
 import { describeFailure } from "@/lib/backup/failure-text";
@@ -8,7 +9,6 @@ import { describeFailure } from "@/lib/backup/failure-text";
 import { CreatedBackupCard } from "./CreatedBackupCard";
 import { LastBackupCard } from "./LastBackupCard";
 import { MissingFilesNotice } from "./MissingFilesNotice";
-import { ScrollTarget } from "./ScrollTarget";
 import { TransferProgressCard } from "./TransferProgressCard";
 
 /** The running backup, the finished one, or else the date of the last one. */

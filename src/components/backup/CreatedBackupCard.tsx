@@ -4,10 +4,11 @@ import { useBackup } from "@/contexts/backup-context";
 import { useServices } from "@/contexts/services-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCatalog } from "@/hooks/use-catalog";
-import { formatBackupDate, isBackupCurrent, isBackupExported } from "@/lib/backup/backup-status";
+import { isBackupCurrent, isBackupExported } from "@/lib/backup/backup-status";
 import type { CreatedBackup } from "@/lib/backup/create-backup";
 import { runCleanup } from "@/lib/database/media-cleanup-queue";
 import { formatByteCount } from "@/lib/format/bytes";
+import { formatRecentDate } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
 
 import { StatusCard } from "./StatusCard";
@@ -38,7 +39,7 @@ export function CreatedBackupCard({ backup }: { backup: CreatedBackup }): ReactN
       tone={isExported ? "success" : "primary"}
       title={TITLE}
       detail={joinDetails([
-        formatBackupDate(backup.createdAt, getCurrentTime()),
+        formatRecentDate(backup.createdAt, getCurrentTime()),
         formatCount(backup.snapshot.bottles.length, "bottle"),
         formatByteCount(backup.sizeBytes),
       ])}

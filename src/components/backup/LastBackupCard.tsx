@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { useServices } from "@/contexts/services-context";
 import { useSetting } from "@/hooks/use-catalog";
-import { formatBackupDate } from "@/lib/backup/backup-status";
+import { formatRecentDate } from "@/lib/format/dates";
 
 import { StatusCard } from "./StatusCard";
 
@@ -27,7 +27,7 @@ export function LastBackupCard(): ReactNode {
     <StatusCard
       icon={hasChanges ? "archive-clock-outline" : "check"}
       tone={hasChanges ? "primary" : "success"}
-      title={`Last backup ${formatBackupDate(lastBackupAt, getCurrentTime())}`}
+      title={`Last backup ${formatRecentDate(lastBackupAt, getCurrentTime())}`}
       detail={hasChanges ? "You have made changes since." : "Nothing has changed since."}
       hint={HINT}
     />

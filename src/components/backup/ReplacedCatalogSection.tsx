@@ -6,8 +6,13 @@ import { useCatalogRepository } from "@/contexts/catalog-context";
 import { useServices } from "@/contexts/services-context";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useCatalogSwitch } from "@/hooks/use-catalog-switch";
-import { formatBackupDate } from "@/lib/backup/backup-status";
+import { formatRecentDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
+
+function describeUndo(previousBottleCount: number): string {
+  if (previousBottleCount === 0) return "Go back to an empty collection";
+  return `Go back to the ${formatCount(previousBottleCount, "bottle")} you had`;
+}
 
 /** Lets the user return to, or delete, what the last restore replaced. */
 export function ReplacedCatalogSection({ isDisabled }: { isDisabled: boolean }): ReactNode {
@@ -23,7 +28,7 @@ export function ReplacedCatalogSection({ isDisabled }: { isDisabled: boolean }):
   function requestUndo(previousBottleCount: number): void {
     requestSwitch({
       confirmation: {
-        title: `Go back to the ${formatCount(previousBottleCount, "bottle")} you had?`,
+        title: `${describeUndo(previousBottleCount)}?`,
         message: `This deletes your current collection (${formatCount(bottleCount, "bottle")}), with every change since the restore.`,
         confirmLabel: "Undo restore",
       },
@@ -47,7 +52,7 @@ export function ReplacedCatalogSection({ isDisabled }: { isDisabled: boolean }):
   }
 
   const title = replacedCatalog.isReadable
-    ? `Set aside on ${formatBackupDate(replacedCatalog.replacedAt, getCurrentTime())}`
+    ? `Set aside on ${formatRecentDate(replacedCatalog.replacedAt, getCurrentTime())}`
     : "Set aside";
   return (
     <ListSection title={title}>
@@ -55,7 +60,7 @@ export function ReplacedCatalogSection({ isDisabled }: { isDisabled: boolean }):
         <ListRow
           icon="undo-variant"
           title="Undo the restore"
-          description={`Go back to the ${formatCount(replacedCatalog.bottleCount, "bottle")} you had`}
+          description={describeUndo(replacedCatalog.bottleCount)}
           isDisabled={isDisabled || isSwitching}
           onPress={() => requestUndo(replacedCatalog.bottleCount)}
         />

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { NoticeBanner } from "@/components/NoticeBanner";
+import { ScrollTarget } from "@/components/ScrollTarget";
 import type { Restore } from "@/hooks/use-restore";
 import { describeFailure } from "@/lib/backup/failure-text";
 
-import { ScrollTarget } from "./ScrollTarget";
 import { TransferProgressCard } from "./TransferProgressCard";
 
 type RestoreStatusProps = {

@@ -10,7 +10,7 @@ import { type BottleFormValues, createBottleFormSchema } from "@/lib/fields/bott
 import {
   getBlankFormValues,
   getDuplicateFormValues,
-  getWishItemFormValues,
+  getFormValuesFromWishItem,
 } from "@/lib/fields/bottle-form-values";
 
 import { BottleForm } from "./BottleForm";
@@ -28,7 +28,7 @@ export function AddBottleScreen(): ReactNode {
 
   function getInitialValues(): BottleFormValues {
     if (sourceBottle) return getDuplicateFormValues(sourceBottle, defaults);
-    return wishItem ? getWishItemFormValues(wishItem, defaults) : getBlankFormValues(defaults);
+    return wishItem ? getFormValuesFromWishItem(wishItem, defaults) : getBlankFormValues(defaults);
   }
 
   const form = useEditorForm({

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 
 import { ChipRow } from "@/components/ChipRow";
-import { ChoiceChip } from "@/components/ChoiceChip";
 import { FieldRow } from "@/components/form/FieldRow";
 import { TextInputField } from "@/components/form/TextInputField";
+import { RadioChips } from "@/components/RadioChips";
 import { useFormValue } from "@/hooks/use-form-field";
 import { useFormatters } from "@/hooks/use-formatters";
 import { BOTTLE_CATEGORIES } from "@/lib/constants/bottle-options";
-import { capitalizeText } from "@/lib/format/text";
 
 import type { SuggestingFormProps } from "./bottle-form-props";
 import { getNumberFieldOptions } from "./number-field-options";
@@ -21,15 +20,11 @@ export function IdentityFields({ form, suggestions }: SuggestingFormProps): Reac
       <TextInputField form={form} name="name" label="Name" />
       <SuggestingField form={form} suggestions={suggestions} name="distillery" label="Distillery" />
       <ChipRow>
-        {BOTTLE_CATEGORIES.map((category) => (
-          <ChoiceChip
-            key={category}
-            role="radio"
-            label={capitalizeText(category)}
-            isSelected={category === selectedCategory}
-            onPress={() => form.setValues({ category })}
-          />
-        ))}
+        <RadioChips
+          values={BOTTLE_CATEGORIES}
+          selectedValue={selectedCategory}
+          onSelect={(category) => form.setValues({ category })}
+        />
       </ChipRow>
       <FieldRow form={form} names={["age", "strengthAbv", "sizeMl"]}>
         <TextInputField form={form} name="age" {...numberOptions.age} />

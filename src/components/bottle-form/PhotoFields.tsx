@@ -13,7 +13,7 @@ import { spacing } from "@/styles/tokens";
 
 import type { BottleFormProps } from "./bottle-form-props";
 import { PhotoSourceSheet } from "./PhotoSourceSheet";
-import { PhotoTile } from "./PhotoTile";
+import { PhotoButton } from "./PhotoButton";
 
 /** The bottle's photo beside the Read label card. */
 export function PhotoFields({
@@ -34,7 +34,7 @@ export function PhotoFields({
 
   return (
     <View style={[styles.container, !isLargeText && styles.row]}>
-      <PhotoTile
+      <PhotoButton
         thumbnailPath={thumbnailPath}
         isBusy={pendingPurpose === "bottle"}
         onPress={() => openMenu("bottle")}

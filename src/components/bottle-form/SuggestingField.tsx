@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
 import { FieldRow } from "@/components/form/FieldRow";
+import { SuggestionChips } from "@/components/form/SuggestionChips";
 import { TextInputField } from "@/components/form/TextInputField";
+import { useFormValue } from "@/hooks/use-form-field";
 import type { BottleFormValues } from "@/lib/fields/bottle-form";
 import type { SuggestedField } from "@/lib/fields/bottle-form-suggestions";
 
 import type { SuggestingFormProps } from "./bottle-form-props";
-import { SuggestionChips } from "./SuggestionChips";
 
 type SuggestingFieldProps = PropsWithChildren<
   SuggestingFormProps & {
@@ -26,6 +27,8 @@ export function SuggestingField({
   childName,
   children,
 }: SuggestingFieldProps): ReactNode {
+  const typedText = useFormValue(form, name);
+
   return (
     <>
       <FieldRow form={form} names={childName ? [name, childName] : [name]}>
@@ -38,7 +41,11 @@ export function SuggestingField({
         {children}
       </FieldRow>
       {suggestions.activeField === name && (
-        <SuggestionChips form={form} suggestions={suggestions} name={name} />
+        <SuggestionChips
+          field={name}
+          typedText={typedText}
+          onAccept={(text) => suggestions.acceptSuggestion(name, text)}
+        />
       )}
     </>
   );

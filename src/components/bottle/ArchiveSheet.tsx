@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { ChipRow } from "@/components/ChipRow";
-import { ChoiceChip } from "@/components/ChoiceChip";
 import { CalendarDateField } from "@/components/form/CalendarDateField";
 import { FormSheet } from "@/components/form/FormSheet";
 import { MoneyFields } from "@/components/form/MoneyFields";
+import { RadioChips } from "@/components/RadioChips";
 import { useCommitChange } from "@/hooks/use-commit-change";
 import { useEditorForm } from "@/hooks/use-editor-form";
 import { useFieldOptions } from "@/hooks/use-field-options";
@@ -13,7 +13,7 @@ import { ARCHIVE_REASONS } from "@/lib/constants/bottle-options";
 import { archiveBottles, editArchiveDetails } from "@/lib/domain/archiving";
 import { createArchiveFormSchema, getArchiveFormValues } from "@/lib/fields/archive-form";
 import { toCalendarDate } from "@/lib/format/dates";
-import { capitalizeText, formatCount } from "@/lib/format/text";
+import { formatCount } from "@/lib/format/text";
 import type { Bottle } from "@/lib/schemas/bottle";
 
 type ArchiveSheetProps = {
@@ -63,20 +63,13 @@ export function ArchiveSheet({
       onClose={onClose}
     >
       <ChipRow>
-        {ARCHIVE_REASONS.map((reason) => (
-          <ChoiceChip
-            key={reason}
-            role="radio"
-            label={capitalizeText(reason)}
-            isSelected={reason === selectedReason}
-            onPress={() =>
-              form.setValues({
-                archiveReason: reason,
-                salePrice: reason === "sold" ? salePrice : "",
-              })
-            }
-          />
-        ))}
+        <RadioChips
+          values={ARCHIVE_REASONS}
+          selectedValue={selectedReason}
+          onSelect={(archiveReason) =>
+            form.setValues({ archiveReason, salePrice: archiveReason === "sold" ? salePrice : "" })
+          }
+        />
       </ChipRow>
       <CalendarDateField form={form} name="archivedAt" label="Date" />
       {selectedReason === "sold" && (

@@ -25,7 +25,7 @@ function getBottleFacts(bottle: Bottle, formatters: Formatters): Fact[] {
     createFact("Age", bottle.age, (age) => formatCount(age, "year")),
     createFact("Strength", bottle.strengthAbv, formatters.formatStrength),
     createFact("Size", bottle.sizeMl, formatters.formatVolume),
-    createFact("Cask", bottle.caskType),
+    createFact("Cask type", bottle.caskType),
     createFact("Cask no.", bottle.caskNumber),
     createFact("Location", bottle.location),
     createFact("Country", bottle.country),

@@ -6,27 +6,21 @@ import { navigateBack } from "@/components/navigation/navigate-back";
 import { type MenuItem, MenuSheet } from "@/components/overlay/MenuSheet";
 import { usePrompts } from "@/contexts/prompt-context";
 import { useSetting } from "@/hooks/use-catalog";
-import { useCommitChange } from "@/hooks/use-commit-change";
-import { deleteBottles } from "@/lib/domain/bottles";
+import { useDeleteBottles } from "@/hooks/use-delete-bottles";
 import { getBottleCurrency } from "@/lib/domain/valuation";
 import type { Bottle } from "@/lib/schemas/bottle";
 
 import { ArchiveSheet } from "./ArchiveSheet";
 
 export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
-  const commitChange = useCommitChange();
+  const deleteBottles = useDeleteBottles();
   const defaultCurrency = useSetting("defaultCurrency");
-  const { requestConfirmation, showToast } = usePrompts();
+  const { showToast } = usePrompts();
   const [openSheet, setOpenSheet] = useState<"menu" | "archive">();
 
   async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${bottle.name}?`,
-      message: "Its photos, notes, drams and values go with it, for good. Archive it to keep them.",
-      confirmLabel: "Delete bottle",
-      isDestructive: true,
-    });
-    if (!isConfirmed || !(await commitChange(deleteBottles([bottle.id])))) return;
+    const wording = { title: `Delete ${bottle.name}?`, confirmLabel: "Delete bottle" };
+    if (!(await deleteBottles({ bottleIds: [bottle.id], ...wording }))) return;
     navigateBack();
     showToast({ message: "Bottle deleted" });
   }

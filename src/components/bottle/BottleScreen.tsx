@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import { AttachmentCards } from "@/components/attachments/AttachmentCards";
+import { DocumentsCard } from "@/components/attachments/DocumentsCard";
+import { PhotosCard } from "@/components/attachments/PhotosCard";
 import { DramHistoryCard } from "@/components/dram/DramHistoryCard";
 import { LogDramFlow } from "@/components/dram/LogDramFlow";
 import { IconActionButton } from "@/components/IconActionButton";
@@ -36,7 +37,8 @@ export function BottleScreen({ bottle }: { bottle: Bottle }): ReactNode {
       <ValueCard bottle={bottle} />
       <BottleJournalCard bottle={bottle} />
       <DramHistoryCard bottle={bottle} />
-      <AttachmentCards bottle={bottle} />
+      <PhotosCard bottle={bottle} />
+      <DocumentsCard bottle={bottle} />
       {isLoggingDram && <LogDramFlow bottle={bottle} onClose={() => setIsLoggingDram(false)} />}
     </StackScreen>
   );

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { AmountText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
+import { SelectionMark } from "@/components/SelectionMark";
 import { type RowAction, SwipeableRow } from "@/components/SwipeableRow";
 import { Touchable } from "@/components/Touchable";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -20,7 +21,6 @@ import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 
 import { getBottleControlProps, type SelectableBottleProps } from "./bottle-control";
 import { FillLine } from "./FillLine";
-import { SelectionMark } from "./SelectionMark";
 import { formatSortDetail } from "./sort-detail";
 
 /** At the default text size. With less room, the text wraps below the thumbnail. */

@@ -5,10 +5,9 @@ import { ArchiveSheet } from "@/components/bottle/ArchiveSheet";
 import { usePrompts } from "@/contexts/prompt-context";
 import type { BottleSelection } from "@/hooks/use-bottle-selection";
 import { useSetting } from "@/hooks/use-catalog";
-import { useCommitChange } from "@/hooks/use-commit-change";
+import { useDeleteBottles } from "@/hooks/use-delete-bottles";
 import { useOpenReport } from "@/hooks/use-open-report";
 import { useUnarchiveBottles } from "@/hooks/use-unarchive-bottles";
-import { deleteBottles } from "@/lib/domain/bottles";
 import { formatCount } from "@/lib/format/text";
 
 import { MoveSheet } from "./MoveSheet";
@@ -19,12 +18,12 @@ type OpenSheet = { kind: "move" | "archive"; bottleIds: readonly string[] };
 
 /** What can be done with the selected bottles. Each action is one commit. */
 export function BulkActions({ selection }: { selection: BottleSelection }): ReactNode {
-  const commitChange = useCommitChange();
+  const deleteBottles = useDeleteBottles();
   const openReport = useOpenReport();
   const requestUnarchive = useUnarchiveBottles();
   const defaultCurrency = useSetting("defaultCurrency");
   const isFocused = useIsFocused();
-  const { requestConfirmation, showToast } = usePrompts();
+  const { showToast } = usePrompts();
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const bottleIds = selection.selectedBottles.map(({ id }) => id);
   const countText = formatCount(bottleIds.length, "bottle");
@@ -39,13 +38,8 @@ export function BulkActions({ selection }: { selection: BottleSelection }): Reac
   }
 
   async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${countText}?`,
-      message: "Photos, notes, drams and values are deleted too, for good. Archiving keeps them.",
-      confirmLabel: `Delete ${countText}`,
-      isDestructive: true,
-    });
-    if (isConfirmed && (await commitChange(deleteBottles(bottleIds)))) completeAction("deleted");
+    const wording = { title: `Delete ${countText}?`, confirmLabel: `Delete ${countText}` };
+    if (await deleteBottles({ bottleIds, ...wording })) completeAction("deleted");
   }
 
   const actions: BulkAction[] = [

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/ActionButton";
 import { ShelfArtwork } from "@/components/artwork/ShelfArtwork";
+import { AddBottleButton } from "@/components/bottle/AddBottleButton";
 import { EmptyStateView } from "@/components/EmptyStateView";
 import { TabScreen } from "@/components/navigation/TabScreen";
 
@@ -16,11 +17,7 @@ export function EmptyCollection(): ReactNode {
         title="No bottles yet"
         message="Photograph a label to add your first, or bring in the spreadsheet you already keep."
       >
-        <ActionButton
-          label="Add a bottle"
-          icon="plus"
-          onPress={() => router.navigate("/bottles/new")}
-        />
+        <AddBottleButton />
         <ActionButton
           variant="tonal"
           label="Import a spreadsheet"

@@ -3,13 +3,12 @@ import { View } from "react-native";
 
 import { ChipRow } from "@/components/ChipRow";
 import { ChoiceChip } from "@/components/ChoiceChip";
+import { RadioChips } from "@/components/RadioChips";
 import {
   useCollectionFilter,
   useCollectionFilterActions,
 } from "@/contexts/collection-filter-context";
-import { getCriterionKey, toggleCriterion } from "@/lib/domain/collection-filter";
-
-import { StatusChips } from "./StatusChips";
+import { getCriterionKey, STATUS_FILTERS, toggleCriterion } from "@/lib/domain/collection-filter";
 
 /** The status filter, and a removable chip for each other filter that is on. */
 export function FilterChips(): ReactNode {
@@ -18,7 +17,11 @@ export function FilterChips(): ReactNode {
   return (
     <View>
       <ChipRow isScrollable>
-        <StatusChips value={status} onChange={(value) => updateFilter({ status: value })} />
+        <RadioChips
+          values={STATUS_FILTERS}
+          selectedValue={status}
+          onSelect={(value) => updateFilter({ status: value })}
+        />
       </ChipRow>
       {criteria.length > 0 && (
         <ChipRow>

@@ -5,15 +5,19 @@ import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { ChipRow } from "@/components/ChipRow";
 import { BottomSheet } from "@/components/overlay/BottomSheet";
+import { RadioChips } from "@/components/RadioChips";
 import { useBottles } from "@/hooks/use-catalog";
 import { useSheetController } from "@/hooks/use-sheet-controller";
 import { groupBottles } from "@/lib/domain/bottle-groups";
-import { type CollectionFilter, DEFAULT_FILTER } from "@/lib/domain/collection-filter";
+import {
+  type CollectionFilter,
+  DEFAULT_FILTER,
+  STATUS_FILTERS,
+} from "@/lib/domain/collection-filter";
 import { formatCount } from "@/lib/format/text";
 import { spacing } from "@/styles/tokens";
 
 import { GroupChips } from "./GroupChips";
-import { StatusChips } from "./StatusChips";
 
 type FilterOptionsSheetProps = {
   filter: CollectionFilter;
@@ -57,7 +61,11 @@ export function FilterOptionsSheet({
       }
     >
       <FilterSection title="Status">
-        <StatusChips value={status} onChange={(value) => onChange({ status: value })} />
+        <RadioChips
+          values={STATUS_FILTERS}
+          selectedValue={status}
+          onSelect={(value) => onChange({ status: value })}
+        />
       </FilterSection>
       <FilterSection title="Category">
         <GroupChips groups={categories} criteria={criteria} onChange={onChange} />

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/ActionButton";
+import { AddBottleButton } from "@/components/bottle/AddBottleButton";
 import { EmptyStateView } from "@/components/EmptyStateView";
 import { IconCircle } from "@/components/IconCircle";
 import {
@@ -49,11 +49,7 @@ export function NoResults(): ReactNode {
         {...describeEmptyResult(filter)}
       >
         {isDefaultFilter(filter) ? (
-          <ActionButton
-            label="Add a bottle"
-            icon="plus"
-            onPress={() => router.navigate("/bottles/new")}
-          />
+          <AddBottleButton />
         ) : (
           <ActionButton variant="tonal" label="Show all active bottles" onPress={resetFilter} />
         )}

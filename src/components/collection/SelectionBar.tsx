@@ -3,45 +3,21 @@ import { View } from "react-native";
 
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
-import { Icon, type IconName } from "@/components/Icon";
+import type { IconName } from "@/components/Icon";
 import { IconActionButton } from "@/components/IconActionButton";
 import { type MenuItem, MenuSheet } from "@/components/overlay/MenuSheet";
-import { Touchable } from "@/components/Touchable";
+import { ToolbarButton } from "@/components/ToolbarButton";
 import { useAndroidBack } from "@/hooks/use-android-back";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { BottleSelection } from "@/hooks/use-bottle-selection";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { formatInteger } from "@/lib/format/text";
 import { createThemedStyles } from "@/styles/theme";
-import { radii, spacing } from "@/styles/tokens";
+import { spacing } from "@/styles/tokens";
 
 export type BulkAction = MenuItem & { icon: IconName };
 
 type SelectionBarProps = { selection: BottleSelection; actions: readonly BulkAction[] };
-
-function BulkActionButton({
-  title,
-  icon,
-  isDestructive,
-  isDisabled,
-  onPress,
-}: BulkAction): ReactNode {
-  const styles = useStyles();
-  const color = isDestructive ? "error" : "onPrimaryContainer";
-  return (
-    <Touchable
-      aria-label={title}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.action, isDisabled && styles.disabled]}
-    >
-      <Icon name={icon} color={color} />
-      <AppText variant="secondaryMedium" color={color}>
-        {title}
-      </AppText>
-    </Touchable>
-  );
-}
 
 /** The toolbar of selection mode. At large text sizes its actions move into a sheet. */
 export function SelectionBar({ selection, actions }: SelectionBarProps): ReactNode {
@@ -50,7 +26,7 @@ export function SelectionBar({ selection, actions }: SelectionBarProps): ReactNo
   const isLargeText = useIsLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const title = `${formatInteger(selectedBottles.length)} selected`;
-  const toggleAllLabel = isAllSelected ? "Select none" : "Select all";
+  const toggleAllLabel = isAllSelected ? "Deselect all" : "Select all";
   const items = actions.map((action) => ({ ...action, isDisabled: selectedBottles.length === 0 }));
   useAndroidBack(endSelection);
   useAnnouncement(title);
@@ -77,7 +53,12 @@ export function SelectionBar({ selection, actions }: SelectionBarProps): ReactNo
       {!isLargeText && (
         <View style={styles.row}>
           {items.map((item) => (
-            <BulkActionButton key={item.title} {...item} />
+            <ToolbarButton
+              key={item.title}
+              {...item}
+              label={item.title}
+              color={item.isDestructive ? "error" : "onPrimaryContainer"}
+            />
           ))}
         </View>
       )}
@@ -102,12 +83,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: { flexDirection: "row", alignItems: "center" },
   title: { flex: 1 },
-  action: {
-    flex: 1,
-    alignItems: "center",
-    gap: 2,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.input,
-  },
-  disabled: { opacity: 0.45 },
 }));

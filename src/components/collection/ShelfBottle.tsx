@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BottleArtwork } from "@/components/artwork/BottleArtwork";
+import { SelectionMark } from "@/components/SelectionMark";
 import { Touchable } from "@/components/Touchable";
 import { formatStatusLabel } from "@/lib/format/bottle-text";
 import { formatFillPercent } from "@/lib/format/units";
 import { radii, spacing } from "@/styles/tokens";
 
 import { getBottleControlProps, type SelectableBottleProps } from "./bottle-control";
-import { SelectionMark } from "./SelectionMark";
 
 const ARTWORK_HEIGHT = 142;
 

@@ -1,8 +1,7 @@
-import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import { ActionButton } from "@/components/ActionButton";
 import { ShelfArtwork } from "@/components/artwork/ShelfArtwork";
+import { AddBottleButton } from "@/components/bottle/AddBottleButton";
 import { EmptyStateView } from "@/components/EmptyStateView";
 import { StackScreen } from "@/components/navigation/StackScreen";
 import { useBottles } from "@/hooks/use-catalog";
@@ -24,11 +23,7 @@ export function ExportScreen(): ReactNode {
         title="Nothing to export yet"
         message="Once you have a bottle, you can take your list to any spreadsheet app."
       >
-        <ActionButton
-          label="Add a bottle"
-          icon="plus"
-          onPress={() => router.push("/bottles/new")}
-        />
+        <AddBottleButton />
       </EmptyStateView>
     </StackScreen>
   );

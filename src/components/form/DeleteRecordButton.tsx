@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { ActionButton } from "@/components/ActionButton";
 import { IconActionButton } from "@/components/IconActionButton";
 import { type Confirmation, usePrompts } from "@/contexts/prompt-context";
 import { useCommitChange } from "@/hooks/use-commit-change";
@@ -9,14 +10,17 @@ import type { CatalogChange } from "@/lib/domain/catalog-change";
 type DeleteRecordButtonProps<TValues extends FormValues> = {
   form: EditorForm<TValues>;
   label: string;
-  confirmation: Confirmation;
+  /** "icon" suits a title bar, and "text" the end of a sheet. */
+  variant: "icon" | "text";
+  confirmation: Pick<Confirmation, "title" | "message">;
   change: CatalogChange;
 };
 
-/** A title bar button that asks, commits the deletion `change`, and closes the editor. */
+/** Asks, commits the deletion `change`, and closes the editor. */
 export function DeleteRecordButton<TValues extends FormValues>({
   form,
   label,
+  variant,
   confirmation,
   change,
 }: DeleteRecordButtonProps<TValues>): ReactNode {
@@ -24,9 +28,17 @@ export function DeleteRecordButton<TValues extends FormValues>({
   const { requestConfirmation } = usePrompts();
 
   async function requestDeletion(): Promise<void> {
-    if (!(await requestConfirmation(confirmation))) return;
-    await form.completeWithAction(() => commitChange(change));
+    const isConfirmed = await requestConfirmation({
+      ...confirmation,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) await form.completeWithAction(() => commitChange(change));
   }
 
-  return <IconActionButton icon="trash-can-outline" label={label} onPress={requestDeletion} />;
+  return variant === "icon" ? (
+    <IconActionButton icon="trash-can-outline" label={label} onPress={requestDeletion} />
+  ) : (
+    <ActionButton variant="destructiveText" label={label} onPress={requestDeletion} />
+  );
 }

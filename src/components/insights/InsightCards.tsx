@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from "react";
 
 import { AppText } from "@/components/AppText";
 import { ChipRow } from "@/components/ChipRow";
-import { ChoiceChip } from "@/components/ChoiceChip";
+import { RadioChips } from "@/components/RadioChips";
 import { useServices } from "@/contexts/services-context";
 import { isBottleActive } from "@/lib/domain/bottle-limit";
 import { calculateGainSummary } from "@/lib/domain/gain-summary";
@@ -44,15 +44,7 @@ export function InsightCards({ bottles }: { bottles: readonly Bottle[] }): React
     <>
       {currencies.length > 1 && (
         <ChipRow isScrollable>
-          {currencies.map((code) => (
-            <ChoiceChip
-              key={code}
-              role="radio"
-              label={code}
-              isSelected={code === currency}
-              onPress={() => setChosenCurrency(code)}
-            />
-          ))}
+          <RadioChips values={currencies} selectedValue={currency} onSelect={setChosenCurrency} />
         </ChipRow>
       )}
       {points ? (

@@ -1,7 +1,6 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ActionButton } from "@/components/ActionButton";
+import { AddBottleButton } from "@/components/bottle/AddBottleButton";
 import { EmptyStateView } from "@/components/EmptyStateView";
 import { IconActionButton } from "@/components/IconActionButton";
 import { IconCircle } from "@/components/IconCircle";
@@ -25,11 +24,7 @@ export function InsightsScreen(): ReactNode {
           title="Nothing to chart yet"
           message="Add a bottle and give it a value. Your trend and breakdowns start there."
         >
-          <ActionButton
-            label="Add a bottle"
-            icon="plus"
-            onPress={() => router.navigate("/bottles/new")}
-          />
+          <AddBottleButton />
         </EmptyStateView>
       </TabScreen>
     );

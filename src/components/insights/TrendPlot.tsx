@@ -1,7 +1,8 @@
 import { area, line } from "d3-shape";
 import { type ReactNode, useId } from "react";
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from "react-native-svg";
+import Svg, { Circle, Line, Path } from "react-native-svg";
 
+import { AreaGradient } from "@/components/artwork/AreaGradient";
 import { useColors } from "@/styles/theme";
 
 import { PLOT_HEIGHT, PLOT_INSET, type TrendGeometry } from "./trend-geometry";
@@ -18,12 +19,7 @@ export function TrendPlot({ geometry, width, markerIndex }: TrendPlotProps): Rea
   const [markerX, markerY] = coordinates[markerIndex] ?? [];
   return (
     <Svg aria-hidden width={width} height={PLOT_HEIGHT}>
-      <Defs>
-        <LinearGradient id={gradientId} x2={0} y2={1}>
-          <Stop offset={0} stopColor={fillIndicator} stopOpacity={0.35} />
-          <Stop offset={1} stopColor={fillIndicator} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
+      <AreaGradient id={gradientId} color={fillIndicator} />
       {ticks.map(({ amount, y }) => (
         <Line key={amount} x1={0} x2={width} y1={y} y2={y} stroke={outlineVariant} />
       ))}

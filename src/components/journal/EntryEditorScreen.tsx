@@ -46,12 +46,11 @@ export function EntryEditorScreen({ bottle, entry }: EntryEditorScreenProps): Re
         entry && (
           <DeleteRecordButton
             form={form}
+            variant="icon"
             label="Delete note"
             confirmation={{
               title: "Delete this note?",
               message: entry.dramId ? "Its dram stays logged." : "This can't be undone.",
-              confirmLabel: "Delete",
-              isDestructive: true,
             }}
             change={deleteJournalEntry(bottle.id, entry.id)}
           />

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { DiagnosticsLogRow } from "@/components/diagnostics/DiagnosticsLogRow";
 import { DiagnosticsRow } from "@/components/diagnostics/DiagnosticsRow";
 import { ListRow, type ListRowProps } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
@@ -38,7 +37,7 @@ export function MoreMenuScreen(): ReactNode {
       <ListSection title="Privacy">
         <LockRow />
         <DiagnosticsRow />
-        <DiagnosticsLogRow />
+        <LinkRow href="/diagnostics" icon="text-box-search-outline" title="Diagnostics log" />
       </ListSection>
       <ListSection title="App">
         <LinkRow

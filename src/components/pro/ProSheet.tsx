@@ -12,7 +12,7 @@ import type { ProFeature } from "@/lib/domain/errors";
 import { BenefitList } from "./BenefitList";
 import { BuyButton } from "./BuyButton";
 import { ProHeading } from "./ProHeading";
-import { RestoreSection } from "./RestoreSection";
+import { RestorePurchaseSection } from "./RestorePurchaseSection";
 import { StoreNotice } from "./StoreNotice";
 
 type ProSheetProps = {
@@ -42,7 +42,7 @@ export function ProSheet({ feature, onClose }: ProSheetProps): ReactNode {
   ) : (
     <>
       <BuyButton purchase={purchase} />
-      {!isLargeText && <RestoreSection purchase={purchase} />}
+      {!isLargeText && <RestorePurchaseSection purchase={purchase} />}
     </>
   );
 
@@ -51,7 +51,7 @@ export function ProSheet({ feature, onClose }: ProSheetProps): ReactNode {
       <ProHeading feature={feature} isUnlocked={isUnlocked} />
       <BenefitList isUnlocked={isUnlocked} />
       {!isUnlocked && purchase.outcome && <StoreNotice outcome={purchase.outcome} />}
-      {!isUnlocked && isLargeText && <RestoreSection purchase={purchase} />}
+      {!isUnlocked && isLargeText && <RestorePurchaseSection purchase={purchase} />}
     </BottomSheet>
   );
 }

@@ -1,8 +1,7 @@
-import { type ComponentProps, type ReactNode, useContext, useRef } from "react";
-import { View } from "react-native";
+import type { ComponentProps, ReactNode } from "react";
 
 import { NoticeBanner } from "@/components/NoticeBanner";
-import { ScrollToViewContext } from "@/contexts/container-context";
+import { ScrollTarget } from "@/components/ScrollTarget";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { StoreOutcome } from "@/hooks/use-pro-purchase";
 
@@ -31,16 +30,14 @@ const NOTICES: Partial<Record<StoreOutcome, ComponentProps<typeof NoticeBanner>>
 
 /** Explains `outcome`, and scrolls itself into view. A cancel needs no explanation. */
 export function StoreNotice({ outcome }: { outcome: StoreOutcome }): ReactNode {
-  const scrollToView = useContext(ScrollToViewContext);
-  const viewRef = useRef<View>(null);
   const notice = NOTICES[outcome];
   // NoticeBanner announces only errors and successes.
   useAnnouncement(notice?.kind === "info" ? notice.title : undefined);
 
   if (!notice) return null;
   return (
-    <View ref={viewRef} onLayout={() => viewRef.current && scrollToView?.(viewRef.current)}>
+    <ScrollTarget key={outcome}>
       <NoticeBanner {...notice} />
-    </View>
+    </ScrollTarget>
   );
 }

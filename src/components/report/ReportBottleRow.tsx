@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
-import { Icon } from "@/components/Icon";
+import { SelectionMark } from "@/components/SelectionMark";
 import { Touchable } from "@/components/Touchable";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
@@ -41,11 +41,7 @@ export const ReportBottleRow = memo(function ReportBottleRow({
       onPress={() => onChange([bottle], !isSelected)}
       style={[styles.row, !isLargeText && styles.centered]}
     >
-      <Icon
-        name={isSelected ? "check-circle" : "circle-outline"}
-        size={24}
-        color={isSelected ? "primary" : "outline"}
-      />
+      <SelectionMark isSelected={isSelected} />
       {!isLargeText && <BottleThumbnail bottle={bottle} />}
       <View style={styles.content}>
         <AppText variant="heading">{bottle.name}</AppText>

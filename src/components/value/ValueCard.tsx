@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { ExpandableList } from "@/components/ExpandableList";
 import { Touchable } from "@/components/Touchable";
 import { useFormatters } from "@/hooks/use-formatters";
+import { isBottleActive } from "@/lib/domain/bottle-limit";
 import { sortNewestFirst } from "@/lib/domain/chronology";
 import { getLatestValue } from "@/lib/domain/valuation";
 import { formatDate } from "@/lib/format/dates";
@@ -52,7 +53,7 @@ export function ValueCard({ bottle }: { bottle: Bottle }): ReactNode {
         </>
       ) : (
         <AppText variant="secondary">
-          No value yet. Add one to count this bottle in your totals.
+          No value yet.{isBottleActive(bottle) && " Add one to count this bottle in your totals."}
         </AppText>
       )}
       {editor && (

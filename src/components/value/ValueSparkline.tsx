@@ -1,8 +1,9 @@
 import { scaleLinear } from "d3-scale";
 import { area, curveStepAfter, line } from "d3-shape";
 import { type ReactNode, useId } from "react";
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 
+import { AreaGradient } from "@/components/artwork/AreaGradient";
 import { parseCalendarDate } from "@/lib/format/dates";
 import type { ValueEntry } from "@/lib/schemas/bottle-records";
 import { useColors } from "@/styles/theme";
@@ -36,12 +37,7 @@ export function ValueSparkline({ entries }: { entries: readonly ValueEntry[] }):
   const linePath = line().curve(curveStepAfter)(points) ?? "";
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-      <Defs>
-        <LinearGradient id={gradientId} x2={0} y2={1}>
-          <Stop offset={0} stopColor={fillIndicator} stopOpacity={0.3} />
-          <Stop offset={1} stopColor={fillIndicator} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
+      <AreaGradient id={gradientId} color={fillIndicator} />
       <Path d={areaPath} fill={`url(#${gradientId})`} />
       <Path
         d={linePath}

@@ -10,7 +10,7 @@ import { useCommitChange } from "@/hooks/use-commit-change";
 import { useEditorForm } from "@/hooks/use-editor-form";
 import { useFormatters } from "@/hooks/use-formatters";
 import { addWishItem, deleteWishItem, editWishItem } from "@/lib/domain/wishlist";
-import { createWishItemFormSchema, getWishItemEditorValues } from "@/lib/fields/wish-item-form";
+import { createWishItemFormSchema, getWishItemFormValues } from "@/lib/fields/wish-item-form";
 import type { WishItem } from "@/lib/schemas/wish-item";
 
 import { getDeletionConfirmation } from "./deletion-confirmation";
@@ -32,14 +32,11 @@ export function WishItemEditorScreen({
   const { showToast } = usePrompts();
 
   const form = useEditorForm({
-    initialValues: getWishItemEditorValues(
-      item ?? { name: initialName, currency },
-      useFormatters(),
-    ),
+    initialValues: getWishItemFormValues(item ?? { name: initialName, currency }, useFormatters()),
     createSchema: createWishItemFormSchema,
     onSave: async (input) => {
       const catalog = await commitChange(item ? editWishItem(item.id, input) : addWishItem(input));
-      if (catalog && !item) showToast({ message: `${input.name} is on your hunt list` });
+      if (catalog && !item) showToast({ message: `${input.name} is on your wishlist` });
       return catalog;
     },
   });
@@ -53,6 +50,7 @@ export function WishItemEditorScreen({
         item && (
           <DeleteRecordButton
             form={form}
+            variant="icon"
             label="Delete wish"
             confirmation={getDeletionConfirmation(item)}
             change={deleteWishItem(item.id)}

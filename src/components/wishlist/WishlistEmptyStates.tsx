@@ -28,7 +28,7 @@ export function NoWishlistMatches({ onAdd, onReset }: NoWishlistMatchesProps): R
   return (
     <EmptyStateView
       illustration={<IconCircle icon="magnify" size={64} />}
-      title="Not on your hunt list"
+      title="Not on your wishlist"
       message="No name, distillery or note matches."
     >
       <ActionButton icon="plus" label="Add it" onPress={onAdd} />

@@ -4,7 +4,7 @@ import type { WishItem } from "@/lib/schemas/wish-item";
 export function getDeletionConfirmation({ name }: WishItem): Confirmation {
   return {
     title: "Delete this wish?",
-    message: `${name} will be taken off your hunt list.`,
+    message: `${name} will be taken off your wishlist.`,
     confirmLabel: "Delete",
     isDestructive: true,
   };

@@ -1,17 +1,7 @@
-import { format } from "date-fns/format";
-
 import type { CatalogChange } from "@/lib/domain/catalog-change";
-import { formatLongDate, parseCalendarDate } from "@/lib/format/dates";
 import type { Catalog } from "@/lib/schemas/catalog";
 
 import type { CreatedBackup } from "./create-backup";
-
-/** Formats as "3 March" in the year of `now`, and as "3 March 2026" in any other year. */
-export function formatBackupDate(timestamp: string, now: Date): string {
-  const date = parseCalendarDate(timestamp);
-  const isCurrentYear = date.getFullYear() === now.getFullYear();
-  return isCurrentYear ? format(date, "d MMMM") : formatLongDate(timestamp);
-}
 
 /** Returns whether `backup` holds the bottles and wishlist of `catalog`. */
 export function isBackupCurrent({ snapshot }: CreatedBackup, catalog: Catalog): boolean {

@@ -1,7 +1,7 @@
+import { formatRecentDate } from "@/lib/format/dates";
 import { formatCount, formatInteger } from "@/lib/format/text";
 import type { Catalog } from "@/lib/schemas/catalog";
 
-import { formatBackupDate } from "./backup-status";
 import type { Manifest } from "./manifest";
 
 export const QUARANTINE_NOTICE =
@@ -24,7 +24,7 @@ export function createRestoreQuestion(
   catalog: Catalog | undefined,
   now: Date,
 ): RestoreQuestion {
-  const date = formatBackupDate(createdAt, now);
+  const date = formatRecentDate(createdAt, now);
   const message = describeConsequences(catalog);
   if (!catalog || catalog.bottles.length === 0) {
     const title = `Restore ${formatCount(counts.bottles, "bottle")} from ${date}?`;

@@ -22,9 +22,8 @@ export function addDocument(bottleId: string, document: BottleDocument): Catalog
   });
 
   return (catalog, context) => {
-    const nextCatalog = change(catalog, context);
     if (!catalog.settings.proUnlocked) throw new ProRequiredError("documents");
-    return nextCatalog;
+    return change(catalog, context);
   };
 }
 

@@ -69,7 +69,7 @@ export function getDuplicateFormValues(
   return getBottleFormValues(details, defaults);
 }
 
-export function getWishItemFormValues(
+export function getFormValuesFromWishItem(
   { name, distillery, note, lastSeenPrice, currency }: WishItem,
   defaults: BottleFormDefaults,
 ): BottleFormValues {

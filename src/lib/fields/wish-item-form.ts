@@ -29,7 +29,7 @@ export function createWishItemFormSchema(
   });
 }
 
-export function getWishItemEditorValues(
+export function getWishItemFormValues(
   item: WishItemInput,
   options: FormatOptions,
 ): WishItemFormValues {

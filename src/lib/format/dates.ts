@@ -54,3 +54,8 @@ export function formatDate(dateOrTimestamp: string): string {
 export function formatShortDate(dateOrTimestamp: string, now: Date): string {
   return formatDate(dateOrTimestamp).replace(` ${now.getFullYear()}`, "");
 }
+
+/** Formats as "3 March" in the year of `now`, and as "3 March 2026" in any other year. */
+export function formatRecentDate(dateOrTimestamp: string, now: Date): string {
+  return formatLongDate(dateOrTimestamp).replace(` ${now.getFullYear()}`, "");
+}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { ChipRow } from "@/components/ChipRow";
 import { ChoiceChip } from "@/components/ChoiceChip";
 import { useBottles } from "@/hooks/use-catalog";
-import { useFormValue } from "@/hooks/use-form-field";
 import {
   findSuggestions,
   listEarlierEntries,
@@ -12,21 +11,21 @@ import {
 } from "@/lib/fields/bottle-form-suggestions";
 import { spacing } from "@/styles/tokens";
 
-import type { SuggestingFormProps } from "./bottle-form-props";
+type SuggestionChipsProps = {
+  field: SuggestedField;
+  typedText: string;
+  onAccept: (text: string) => void;
+};
 
-export function SuggestionChips({
-  form,
-  suggestions,
-  name,
-}: SuggestingFormProps & { name: SuggestedField }): ReactNode {
+/** Completions of `typedText`, shown directly below its field. */
+export function SuggestionChips({ field, typedText, onAccept }: SuggestionChipsProps): ReactNode {
   const bottles = useBottles();
-  const typedText = useFormValue(form, name);
-  const earlierEntries = useMemo(() => listEarlierEntries(bottles, name), [bottles, name]);
-  const texts = findSuggestions(earlierEntries, name, typedText).filter(
+  const earlierEntries = useMemo(() => listEarlierEntries(bottles, field), [bottles, field]);
+  const texts = findSuggestions(earlierEntries, field, typedText).filter(
     (text) => text !== typedText,
   );
-
   if (texts.length === 0) return null;
+
   return (
     <View style={styles.container}>
       <ChipRow isScrollable>
@@ -36,7 +35,7 @@ export function SuggestionChips({
             label={text}
             accessibleName={`Use ${text}`}
             trailingIcon="arrow-top-left"
-            onPress={() => suggestions.acceptSuggestion(name, text)}
+            onPress={() => onAccept(text)}
           />
         ))}
       </ChipRow>

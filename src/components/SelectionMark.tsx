@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Icon } from "@/components/Icon";
+import { Icon } from "./Icon";
 
 /** Draws nothing while `isSelected` is undefined, which is outside selection mode. */
 export function SelectionMark({ isSelected }: { isSelected?: boolean }): ReactNode {

@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import type { ProPurchase } from "@/hooks/use-pro-purchase";
 import { spacing } from "@/styles/tokens";
 
-export function RestoreSection({ purchase }: { purchase: ProPurchase }): ReactNode {
+export function RestorePurchaseSection({ purchase }: { purchase: ProPurchase }): ReactNode {
   return (
     <View style={styles.section}>
       <AppText variant="secondary" isCentered>

@@ -10,9 +10,9 @@ import type { FilePath } from "@/lib/services/file-store";
 import { createThemedStyles } from "@/styles/theme";
 import { radii, spacing } from "@/styles/tokens";
 
-type PhotoTileProps = { thumbnailPath: FilePath | ""; isBusy: boolean; onPress: () => void };
+type PhotoButtonProps = { thumbnailPath: FilePath | ""; isBusy: boolean; onPress: () => void };
 
-export function PhotoTile({ thumbnailPath, isBusy, onPress }: PhotoTileProps): ReactNode {
+export function PhotoButton({ thumbnailPath, isBusy, onPress }: PhotoButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
