@@ -1,6 +1,13 @@
 import fc from "fast-check";
 import { strToU8 } from "fflate";
 
+import { archiveBottles, unarchiveBottles } from "@/lib/domain/archiving";
+import { editBottle } from "@/lib/domain/bottles";
+import { logDram, undoDram } from "@/lib/domain/drams";
+import { UserFacingError } from "@/lib/domain/errors";
+import { editJournalEntry } from "@/lib/domain/journal-entries";
+import { replacePrimaryPhoto } from "@/lib/domain/photos";
+import { addValueEntry } from "@/lib/domain/value-entries";
 import { getMediaFileNames, getMediaPath } from "@/lib/media/media-paths";
 import { createExtremeSample } from "@dev/sample-data/extreme-sample";
 import { generateBottles } from "@dev/sample-data/generated-bottles";
@@ -13,8 +20,10 @@ import {
   WORKBOOK_BYTES,
 } from "@test/support/backups";
 import {
+  applyChange,
   createBottleFixture,
   createBottleFixtures,
+  createCatalogFixture,
   createPhotoFixture,
   createWishItemFixture,
   TEST_NOW,
@@ -67,6 +76,40 @@ it("restores any catalog and its files byte for byte", async () => {
           { fileContents },
         ),
     ),
+  );
+});
+
+it("restores whatever a sequence of the app's changes has stored", async () => {
+  const bottle = createBottleFixture({ sizeMl: undefined });
+  const { id } = bottle;
+  const note = { date: "2026-12-24", rating: 90 };
+  const changeFactories = [
+    () => logDram(id, { pouredMl: 333, sizeMl: 700, note: "Smoky", date: note.date }),
+    ({ drams }) => undoDram(id, drams.findLast(({ undone }) => !undone)?.id ?? "missing"),
+    ({ journalEntries }) => editJournalEntry(id, journalEntries[0]?.id ?? "missing", note),
+    () => addValueEntry(id, { amount: 1.755, currency: "KWD", date: note.date }),
+    () => editBottle(id, { status: "finished", purchase: { currency: "JPY", price: 9000 } }),
+    () => editBottle(id, { status: "open", fillPercent: 40 }),
+    () => archiveBottles([id], { archiveReason: "sold", salePrice: 200, saleCurrency: "EUR" }),
+    () => unarchiveBottles([id]),
+    () => replacePrimaryPhoto(id, createPhotoFixture()),
+  ];
+
+  function applyUnlessRefused(catalog, createChange) {
+    try {
+      return applyChange(catalog, createChange(catalog.bottles[0]));
+    } catch (error) {
+      if (error instanceof UserFacingError) return catalog;
+      throw error;
+    }
+  }
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.constantFrom(...changeFactories)), (factories) => {
+      const initialCatalog = createCatalogFixture({ bottles: [bottle] });
+      const { bottles } = factories.reduce(applyUnlessRefused, initialCatalog);
+      return expectRoundTrip({ bottles });
+    }),
   );
 });
 

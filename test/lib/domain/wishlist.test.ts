@@ -62,18 +62,30 @@ describe("calculateTargetDifference", () => {
 
 describe("sortWishItems", () => {
   it("orders by price relative to target, whatever the currency", () => {
-    const doubled = createWishItemFixture({ targetPrice: 50, lastSeenPrice: 100 });
-    const under = createWishItemFixture({ targetPrice: 320, lastSeenPrice: 295 });
-    const near = createWishItemFixture({ targetPrice: 9000, lastSeenPrice: 9900, currency: "JPY" });
+    const itemAtDoubleTarget = createWishItemFixture({ targetPrice: 50, lastSeenPrice: 100 });
+    const itemUnderTarget = createWishItemFixture({ targetPrice: 320, lastSeenPrice: 295 });
+    const itemNearTarget = createWishItemFixture({
+      targetPrice: 9000,
+      lastSeenPrice: 9900,
+      currency: "JPY",
+    });
 
-    expect(sortWishItems([doubled, under, near])).toEqual([under, near, doubled]);
+    expect(sortWishItems([itemAtDoubleTarget, itemUnderTarget, itemNearTarget])).toEqual([
+      itemUnderTarget,
+      itemNearTarget,
+      itemAtDoubleTarget,
+    ]);
   });
 
   it("puts items that lack a price last, the newest first", () => {
-    const older = createWishItemFixture({ targetPrice: 50 });
-    const priced = createWishItemFixture({ targetPrice: 50, lastSeenPrice: 500 });
-    const newer = createWishItemFixture();
+    const olderItem = createWishItemFixture({ targetPrice: 50 });
+    const pricedItem = createWishItemFixture({ targetPrice: 50, lastSeenPrice: 500 });
+    const newerItem = createWishItemFixture();
 
-    expect(sortWishItems([older, priced, newer])).toEqual([priced, newer, older]);
+    expect(sortWishItems([olderItem, pricedItem, newerItem])).toEqual([
+      pricedItem,
+      newerItem,
+      olderItem,
+    ]);
   });
 });
