@@ -113,6 +113,17 @@ describe("documents", () => {
     expect(screen.getByRole("img", { name: "Till receipt" })).toBeVisible();
   });
 
+  it("shares a photographed document under its title", async () => {
+    const documents = [{ ...RECEIPT, fileUri: "receipt.jpg" }];
+    const { services } = await renderBottleScreen({ documents });
+    await pressButton(/^Invoice/);
+
+    await pressButton("Share or save");
+    await pressButton("Share");
+
+    expect(services.fileExporter.sharedFiles[0].path).toMatch(/\/invoice\.jpg$/);
+  });
+
   it("says when no app can open a file", async () => {
     const { services } = await renderBottleScreen({ documents: [RECEIPT] });
     services.documentViewer.hasViewerApp = false;

@@ -9,24 +9,22 @@ import { ScreenContainer } from "@/components/navigation/ScreenContainer";
 import { ScreenFooter } from "@/components/navigation/ScreenFooter";
 import { TitleBar } from "@/components/navigation/TitleBar";
 import { BottomSheet } from "@/components/overlay/BottomSheet";
-import { useCatalog } from "@/hooks/use-catalog";
+import { useDocumentCopy } from "@/hooks/use-open-document";
 import { useSheetController } from "@/hooks/use-sheet-controller";
 import { capitalizeText } from "@/lib/format/text";
 import { isImageDocument } from "@/lib/media/document-files";
-import { getMediaPath } from "@/lib/media/media-paths";
 import type { Bottle } from "@/lib/schemas/bottle";
-import type { BottleDocument } from "@/lib/schemas/bottle-records";
+import type { FilePath } from "@/lib/services/file-store";
 
 import { ZoomableImages } from "./ZoomableImages";
 
-type ExportSheetProps = { document: BottleDocument; onClose: () => void };
+type ExportSheetProps = { title: string; path: FilePath; onClose: () => void };
 
-function ExportSheet({ document, onClose }: ExportSheetProps): ReactNode {
+function ExportSheet({ title, path, onClose }: ExportSheetProps): ReactNode {
   const controller = useSheetController(onClose);
-  const mediaDirectory = useCatalog((catalog) => catalog.mediaDirectory);
   return (
-    <BottomSheet controller={controller} title="Share or save" subtitle={document.title}>
-      <ExportFileActions path={getMediaPath(mediaDirectory, document.fileUri)} mimeType="image/*" />
+    <BottomSheet controller={controller} title="Share or save" subtitle={title}>
+      <ExportFileActions path={path} mimeType="image/*" />
     </BottomSheet>
   );
 }
@@ -35,7 +33,8 @@ type DocumentViewerScreenProps = { bottle: Bottle; documentId: string };
 
 /** Shows a document that is an image. */
 export function DocumentViewerScreen({ bottle, documentId }: DocumentViewerScreenProps): ReactNode {
-  const [isExporting, setIsExporting] = useState(false);
+  const [exportPath, setExportPath] = useState<FilePath>();
+  const exportDocument = useDocumentCopy(setExportPath);
   const document = bottle.documents.find(({ id }) => id === documentId);
   if (!document || !isImageDocument(document)) return <NotFoundScreen />;
 
@@ -49,7 +48,7 @@ export function DocumentViewerScreen({ bottle, documentId }: DocumentViewerScree
             <IconActionButton
               icon="export-variant"
               label="Share or save"
-              onPress={() => setIsExporting(true)}
+              onPress={() => exportDocument(document)}
             />
           }
         />
@@ -59,7 +58,13 @@ export function DocumentViewerScreen({ bottle, documentId }: DocumentViewerScree
             {document.title}
           </AppText>
         </ScreenFooter>
-        {isExporting && <ExportSheet document={document} onClose={() => setIsExporting(false)} />}
+        {exportPath && (
+          <ExportSheet
+            title={document.title}
+            path={exportPath}
+            onClose={() => setExportPath(undefined)}
+          />
+        )}
       </ScreenContainer>
     </DarkThemeScope>
   );
