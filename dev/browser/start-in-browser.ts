@@ -1,3 +1,5 @@
+import { Appearance } from "react-native";
+
 import { registerApp } from "@/register-app";
 import type { DevServices } from "@dev/controls/dev-control";
 import { DEV_CONTROLS } from "@dev/controls/dev-controls";
@@ -29,6 +31,8 @@ function preserveCoveredScreenLayout(): void {
 
 export async function startInBrowser(): Promise<void> {
   preserveCoveredScreenLayout();
+  // react-native-web lacks this method, and a browser has no native controls to recolor.
+  Object.assign(Appearance, { setColorScheme: () => undefined });
   const services = await createBrowserServices();
   await runUrlControls(services);
   registerApp(services);

@@ -16,7 +16,12 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 /** The gates wrap the navigator instead of being routes, so no link can bypass them. */
 export default function RootLayout(): ReactNode {
-  const animation = useReducedMotion() ? "fade" : "default";
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? "fade" : "default",
+    // On iOS 26 a back swipe can otherwise start anywhere, even on a slider or in the photo viewer.
+    fullScreenGestureEnabled: false,
+  } as const;
   return (
     <RootProviders>
       <DiagnosticsBoundary>
@@ -24,7 +29,7 @@ export default function RootLayout(): ReactNode {
           <LockGate>
             <OverlayHost>
               <FirstRunGate>
-                <Stack screenOptions={{ headerShown: false, animation }} />
+                <Stack screenOptions={screenOptions} />
                 <DraftRecovery />
               </FirstRunGate>
               <ProHost />

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 
 import { createFakeServices } from "@test/support/fake-services";
 import { enterText, pressButton, pressControl } from "@test/support/interactions";
@@ -48,6 +48,15 @@ describe("Preferences", () => {
     await pressControl("radio", label);
 
     expect((await loadCatalog()).settings).toMatchObject(expectedSettings);
+  });
+
+  it("applies the chosen theme to the phone's own controls", async () => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+    await renderApp({ initialUrl: "/preferences" });
+
+    await pressControl("radio", "Dark");
+
+    expect(setColorScheme).toHaveBeenLastCalledWith("dark");
   });
 
   it("stores the default currency", async () => {

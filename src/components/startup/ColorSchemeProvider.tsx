@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router/react-navigation";
 import { StatusBar } from "expo-status-bar";
-import type { PropsWithChildren, ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import { Appearance, useColorScheme } from "react-native";
 import { PaperProvider, type ProviderProps } from "react-native-paper";
 
 import { Icon, type IconName } from "@/components/Icon";
@@ -28,6 +28,10 @@ export function ColorSchemeProvider({ children }: PropsWithChildren): ReactNode 
   const { data: theme = "system" } = useCatalogQuery(({ settings }) => settings.theme);
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = theme === "system" ? systemScheme : theme;
+
+  // The keyboard, the system's sheets and Android's navigation bar follow the native color scheme.
+  useEffect(() => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme), [theme]);
+
   return (
     <PaperProvider settings={paperSettings} theme={paperThemes[scheme]}>
       <ThemeProvider value={navigationThemes[scheme]}>
