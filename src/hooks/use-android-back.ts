@@ -4,11 +4,11 @@ import { BackHandler, Platform } from "react-native";
 import { IsLockedContext } from "@/contexts/lock-context";
 
 /** Takes over Android's Back button while the caller is mounted. The last one mounted wins. */
-export function useAndroidBack(onBack: () => void): void {
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const isLocked = useContext(IsLockedContext);
   const handleBack = useEffectEvent(() => {
     // Beneath the lock, the event passes on to the lock screen's handler.
-    if (isLocked) return false;
+    if (isLocked || !isEnabled) return false;
     onBack();
     return true;
   });

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "@/components/ActionButton";
 import { ScreenContainer } from "@/components/navigation/ScreenContainer";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { spacing } from "@/styles/tokens";
 
@@ -31,10 +32,11 @@ export function GuideScreen({ onFinish }: { onFinish: () => void }): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const isLastStep = stepIndex === GUIDE_STEPS.length - 1;
   useAnnouncement(GUIDE_STEPS[stepIndex]?.title);
+  useAndroidBack(() => showStep(stepIndex - 1), stepIndex > 0);
 
-  function showNextStep(): void {
-    carouselRef.current?.scrollTo({ index: stepIndex + 1 });
-    setStepIndex(stepIndex + 1);
+  function showStep(index: number): void {
+    carouselRef.current?.scrollTo({ index });
+    setStepIndex(index);
   }
 
   return (
@@ -53,7 +55,7 @@ export function GuideScreen({ onFinish }: { onFinish: () => void }): ReactNode {
         <StepIndicator stepIndex={stepIndex} />
         <ActionButton
           label={isLastStep ? "Done" : "Next"}
-          onPress={isLastStep ? onFinish : showNextStep}
+          onPress={isLastStep ? onFinish : () => showStep(stepIndex + 1)}
           style={styles.nextButton}
         />
       </View>
