@@ -40,8 +40,8 @@ function renderInsights(overrides) {
 }
 
 function touchStartOfChart() {
-  fireEvent(screen.getByRole("slider"), "layout", { nativeEvent: { layout: { width: 300 } } });
-  fireEvent(screen.getByRole("slider"), "responderGrant", { nativeEvent: { locationX: 0 } });
+  fireEvent(screen.getByRole("adjustable"), "layout", { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(screen.getByRole("adjustable"), "responderGrant", { nativeEvent: { locationX: 0 } });
 }
 
 describe("on the free tier", () => {
@@ -92,9 +92,9 @@ describe("the trend", () => {
   it("speaks each month to a screen reader", async () => {
     await renderInsights();
 
-    await runAccessibilityAction(screen.getByRole("slider"), "decrement");
+    await runAccessibilityAction(screen.getByRole("adjustable"), "decrement");
 
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: "December 2026: £60" });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "December 2026: £60" });
   });
 
   it("explains a currency that has a single month", async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { renderBottleScreen } from "@test/support/bottle-screen";
+import { runAccessibilityAction } from "@test/support/collection";
 import { createBottleFixture, createJournalEntryFixture } from "@test/support/fixtures";
 import { enterText, pressButton, pressControl, setSliderValue } from "@test/support/interactions";
 import { createDramFixture } from "@test/support/journal-fixtures";
@@ -21,6 +22,15 @@ describe("tasting note", () => {
     await pressButton("Save note");
 
     expect(screen.getByRole("button", { name: /Nose Fig/ })).toHaveTextContent(/^919 Jan 2027/);
+  });
+
+  it("lets a screen reader raise the rating, up to 100", async () => {
+    await renderBottleWithNotes({ rating: 97, text: "Tight" });
+    await pressButton(/Tight/);
+
+    await runAccessibilityAction(screen.getByRole("adjustable", { name: "Rating" }), "increment");
+
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 100 });
   });
 
   it("removes a cleared rating and keeps the words", async () => {

@@ -1,3 +1,4 @@
+import Slider from "@react-native-community/slider";
 import { fireEvent, screen, userEvent, within } from "@testing-library/react-native";
 
 import { advanceTime } from "./render-app";
@@ -26,6 +27,6 @@ export async function enterText(label: AccessibleName, text: string) {
 }
 
 export async function setSliderValue(label: AccessibleName, value: number) {
-  fireEvent(screen.getByLabelText(label), "valueChange", value);
+  fireEvent(screen.getByLabelText(label).findByType(Slider), "valueChange", value);
   await advanceTime();
 }

@@ -2,6 +2,7 @@ import { selectionAsync } from "expo-haptics";
 import { type ReactNode, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 
+import { getAdjustableProps } from "@/components/adjustable-props";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { TrendPoint } from "@/lib/domain/value-trend";
 import { formatMonth } from "@/lib/format/months";
@@ -10,8 +11,6 @@ import { spacing } from "@/styles/tokens";
 import { calculateTrendGeometry } from "./trend-geometry";
 import { AmountAxis, MonthAxis } from "./TrendAxes";
 import { TrendPlot } from "./TrendPlot";
-
-const ADJUSTMENT_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type TrendChartProps = {
   points: readonly TrendPoint[];
@@ -44,17 +43,12 @@ export function TrendChart({ points, selectedPoint, onSelectMonth }: TrendChartP
     <View style={styles.chart}>
       <AmountAxis geometry={geometry} currency={selectedPoint.currency} />
       <View
-        accessible
-        role="slider"
+        {...getAdjustableProps((direction) => selectIndex(selectedIndex + direction))}
         aria-label={`Value trend in ${selectedPoint.currency}, by month`}
         aria-valuemin={0}
         aria-valuemax={points.length - 1}
         aria-valuenow={selectedIndex}
         aria-valuetext={`${formatMonth(selectedPoint.month, "MMMM yyyy")}: ${formatMoney(selectedPoint)}`}
-        accessibilityActions={ADJUSTMENT_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectIndex(selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
-        }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={handleTouch}

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { type AccessibilityProps, Platform, Pressable, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { SealArtwork } from "@/components/artwork/SealArtwork";
@@ -16,6 +16,10 @@ const SEAL_OVERHANG = 14;
 
 /** Lets the end of a tab's content scroll clear of the seal. */
 export const TAB_CONTENT_BOTTOM_PADDING = SEAL_OVERHANG + spacing.lg;
+
+/** VoiceOver announces tabs only inside a view with the "tabbar" role, which Android rejects. */
+const TAB_LIST_PROPS: AccessibilityProps =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -51,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={styles.container}>
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {renderTab("index", "Collection", "bottle-wine-outline")}
         {renderTab("wishlist", "Wishlist", "bookmark-outline")}
         <View style={styles.sealSpacer} />
