@@ -1,5 +1,5 @@
 import { type RefObject, useCallback, useRef } from "react";
-import type { ScrollView, View } from "react-native";
+import type { HostInstance, ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { spacing } from "@/styles/tokens";
@@ -8,7 +8,7 @@ type ScrollToView<TScrollView> = {
   scrollViewRef: RefObject<TScrollView | null>;
   /** For the view that wraps all of the scroll view's content. */
   contentRef: RefObject<View | null>;
-  scrollToView: (view: View) => void;
+  scrollToView: (view: HostInstance) => void;
 };
 
 export function useScrollToView<
@@ -19,7 +19,7 @@ export function useScrollToView<
   const animated = !useReducedMotion();
 
   const scrollToView = useCallback(
-    (view: View) => {
+    (view: HostInstance) => {
       if (!contentRef.current) return;
       view.measureLayout(contentRef.current, (_left, top) => {
         scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.xl), animated });

@@ -19,7 +19,7 @@ export function DocumentFields({ form }: { form: EditorForm<DocumentDetails> }):
         value={useFormValue(form, "kind")}
         onChange={(kind) => form.setValues({ kind })}
       />
-      <TextInputField form={form} name="title" label="Title" kind="sentence" />
+      <TextInputField form={form} name="title" label="Title" kind="sentence" isLastField />
     </>
   );
 }

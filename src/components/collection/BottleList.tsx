@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "r
 import { StyleSheet } from "react-native";
 
 import { TAB_CONTENT_BOTTOM_PADDING } from "@/components/navigation/TabBar";
+import { SearchListScrollView } from "@/components/SearchListScrollView";
 import { useCollectionFilter } from "@/contexts/collection-filter-context";
 import { useSetting } from "@/hooks/use-catalog";
 import type { Bottle } from "@/lib/schemas/bottle";
@@ -75,8 +76,7 @@ export function BottleList({
       keyExtractor={(item, index) => (Array.isArray(item) ? `shelf/${index}` : item.id)}
       getItemType={(item) => (Array.isArray(item) ? "shelf" : "row")}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={SearchListScrollView}
       ListHeaderComponent={header}
       ListEmptyComponent={NoResults}
       ListFooterComponent={bottles.length > 0 ? <GestureHint isShelfView={isShelfView} /> : null}

@@ -55,7 +55,7 @@ export function MoveSheet({ bottleIds, onMoved, onClose }: MoveSheetProps): Reac
       hasUnsavedInput={typedText !== "" && !suggestions.includes(typedText)}
       onClose={onClose}
     >
-      <TextInputField form={form} name="location" label="Location" />
+      <TextInputField form={form} name="location" label="Location" isLastField />
       <ChipRow>
         {suggestions.map((location) => (
           <ChoiceChip

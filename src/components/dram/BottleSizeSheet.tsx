@@ -40,6 +40,7 @@ export function BottleSizeSheet({ onSubmit, onClose }: BottleSizeSheetProps): Re
         label="Size"
         kind="decimal"
         suffix={formatters.volumeUnit}
+        isLastField
       />
     </FormSheet>
   );

@@ -63,7 +63,13 @@ export function DramSheet({ bottle, sizeMl, onClose }: DramSheetProps): ReactNod
         )}
       />
       <CalendarDateField form={form} name="date" label="Date" />
-      <TextInputField form={form} name="note" label="Add a note (optional)" kind="sentence" />
+      <TextInputField
+        form={form}
+        name="note"
+        label="Add a note (optional)"
+        kind="sentence"
+        isLastField
+      />
     </FormSheet>
   );
 }

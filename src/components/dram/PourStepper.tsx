@@ -12,7 +12,7 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { type DramFormValues, POUR_PRESETS } from "@/lib/fields/dram-form";
 import { formatNumberInput } from "@/lib/fields/field-schemas";
 import { convertFromMl } from "@/lib/format/units";
-import { createThemedStyles } from "@/styles/theme";
+import { createThemedStyles, useColors } from "@/styles/theme";
 import { spacing } from "@/styles/tokens";
 import { fontFamilies, inputTextStyle } from "@/styles/typography";
 
@@ -27,6 +27,7 @@ type PourStepperProps = { form: EditorForm<DramFormValues>; pouredMl: number };
 /** The pour size, to type or to step up and down. */
 export function PourStepper({ form, pouredMl }: PourStepperProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
   const fontScale = Math.min(useWindowDimensions().fontScale, AMOUNT_MAX_FONT_SCALE);
@@ -50,8 +51,10 @@ export function PourStepper({ form, pouredMl }: PourStepperProps): ReactNode {
           <TextInput
             aria-label={`Pour size in ${formatters.volumeUnit}`}
             inputMode="decimal"
+            enterKeyHint="done"
             maxLength={5}
             maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
+            selectionColor={colors.fillIndicator}
             selectTextOnFocus
             value={value}
             onChangeText={onChange}

@@ -26,12 +26,21 @@ const KEYBOARD_PROPS = {
   decimal: { inputMode: "decimal" },
 } satisfies Record<string, TextInputProps>;
 
+const NEXT_KEY_PROPS: TextInputProps = {
+  enterKeyHint: "next",
+  submitBehavior: "submit",
+  onSubmitEditing: () => KeyboardController.setFocusTo("next"),
+};
+const DONE_KEY_PROPS: TextInputProps = { enterKeyHint: "done", submitBehavior: "blurAndSubmit" };
+
 export type TextBoxOptions = {
   label: string;
   kind?: keyof typeof KEYBOARD_PROPS;
   /** A unit shown after the value. */
   suffix?: string;
   autoFocus?: boolean;
+  /** Makes Return close the keyboard instead of moving to the next field. */
+  isLastField?: boolean;
   onFocusChange?: (isFocused: boolean) => void;
 };
 
@@ -43,6 +52,7 @@ export function TextBox({
   kind = "name",
   suffix,
   autoFocus,
+  isLastField = false,
   onFocusChange,
   value,
   onChange,
@@ -66,15 +76,13 @@ export function TextBox({
           accessibilityHint={appearance.errorMessage ?? suffix}
           autoComplete="off"
           autoFocus={autoFocus}
-          enterKeyHint="next"
-          submitBehavior="submit"
           selectionColor={colors.fillIndicator}
+          {...(isLastField ? DONE_KEY_PROPS : NEXT_KEY_PROPS)}
           {...KEYBOARD_PROPS[kind]}
           value={value}
           onChangeText={onChange}
           onFocus={() => updateFocus(true)}
           onBlur={() => updateFocus(false)}
-          onSubmitEditing={() => KeyboardController.setFocusTo("next")}
           style={[
             styles.input,
             kind === "paragraph" && styles.paragraphInput,

@@ -9,6 +9,7 @@ import { ScreenContainer } from "@/components/navigation/ScreenContainer";
 import { StackScreen } from "@/components/navigation/StackScreen";
 import { TitleBar } from "@/components/navigation/TitleBar";
 import { SearchInput } from "@/components/SearchInput";
+import { SearchListScrollView } from "@/components/SearchListScrollView";
 import { useBackgroundSearch } from "@/hooks/use-background-search";
 import { useBottles } from "@/hooks/use-catalog";
 import {
@@ -59,8 +60,7 @@ export function JournalScreen(): ReactNode {
         renderItem={({ item, index }) => (
           <TimelineRow record={item} previousDate={records[index - 1]?.date} />
         )}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={SearchListScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={

@@ -8,7 +8,9 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { AppText } from "@/components/AppText";
 import { ContainerColorContext, ScrollToViewContext } from "@/contexts/container-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useScrollToFocusedInput } from "@/hooks/use-scroll-to-focused-input";
 import { useScrollToView } from "@/hooks/use-scroll-to-view";
 import type { SheetController } from "@/hooks/use-sheet-controller";
 import { createThemedStyles } from "@/styles/theme";
@@ -50,6 +52,8 @@ export function BottomSheet({
   const doesHeadingScroll = useIsLargeText() && !hasOwnScrollView;
   const sheetHeight = useSharedValue(useWindowDimensions().height);
   const { scrollViewRef, contentRef, scrollToView } = useScrollToView<ScrollView>();
+  useScrollToFocusedInput(scrollToView);
+  useAnnouncement(title);
 
   async function dismissSheet(): Promise<void> {
     if (isClosing) return;

@@ -44,6 +44,7 @@ export function DefaultVolumeSheet({
         label={label}
         kind="decimal"
         suffix={formatters.volumeUnit}
+        isLastField
       />
     </FormSheet>
   );

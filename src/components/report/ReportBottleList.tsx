@@ -8,6 +8,7 @@ import { EmptyStateView } from "@/components/EmptyStateView";
 import { IconCircle } from "@/components/IconCircle";
 import { NoticeBanner } from "@/components/NoticeBanner";
 import { SearchInput } from "@/components/SearchInput";
+import { SearchListScrollView } from "@/components/SearchListScrollView";
 import type { ReportSelection } from "@/hooks/use-report-selection";
 import { useSearch } from "@/hooks/use-search";
 import { getBottleSearchText } from "@/lib/domain/search/search-text";
@@ -52,8 +53,7 @@ export function ReportBottleList({ selection }: { selection: ReportSelection }):
     <FlashList
       data={matches}
       keyExtractor={({ id }) => id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={SearchListScrollView}
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <ReportBottleRow

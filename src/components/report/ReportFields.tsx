@@ -60,7 +60,7 @@ export function ReportFields({ form, bottles }: ReportFieldsProps): ReactNode {
       {unvaluedBottles.length > 0 && (
         <UnvaluedNotice key={currency} bottles={unvaluedBottles} currency={currency} />
       )}
-      <TextInputField form={form} name="ownerName" label="Owner's name (optional)" />
+      <TextInputField form={form} name="ownerName" label="Owner's name (optional)" isLastField />
       {partCount > 1 && (
         <AppText variant="secondary">
           This report comes as {partCount} PDFs of up to {MAX_BOTTLES_PER_PART} bottles each.

@@ -90,7 +90,7 @@ export function ValueSheet({ bottle, entry, onClose }: ValueSheetProps): ReactNo
         </ChipRow>
       )}
       <CalendarDateField form={form} name="date" label="Date" />
-      <TextInputField form={form} name="note" label="Note (optional)" kind="sentence" />
+      <TextInputField form={form} name="note" label="Note (optional)" kind="sentence" isLastField />
       {entry && (
         <ActionButton
           variant="destructiveText"

@@ -8,6 +8,7 @@ import { ScreenContainer } from "@/components/navigation/ScreenContainer";
 import { TAB_CONTENT_BOTTOM_PADDING } from "@/components/navigation/TabBar";
 import { TabHeader } from "@/components/navigation/TabHeader";
 import { SearchInput } from "@/components/SearchInput";
+import { SearchListScrollView } from "@/components/SearchListScrollView";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useSearch } from "@/hooks/use-search";
 import { getWishItemSearchText } from "@/lib/domain/search/search-text";
@@ -45,8 +46,7 @@ export function WishlistScreen(): ReactNode {
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <WishItemCard item={item} />}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={SearchListScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
