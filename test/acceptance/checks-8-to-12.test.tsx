@@ -4,7 +4,7 @@ import { FakeLogFile } from "@dev/fakes/fake-log-file";
 import { FakeMonitor } from "@dev/fakes/fake-monitor";
 import { backgroundApp } from "@test/support/app-state";
 import { createBackupBytes } from "@test/support/backups";
-import { photographLabel, renderAddBottle } from "@test/support/bottle-form";
+import { getFieldText, photographLabel, renderAddBottle } from "@test/support/bottle-form";
 import { createFakeServices } from "@test/support/fake-services";
 import { createBottleFixtures, createPhotoFixture } from "@test/support/fixtures";
 import { pressButton, pressControl } from "@test/support/interactions";
