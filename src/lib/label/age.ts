@@ -3,7 +3,8 @@ import { findCaptionedValues, findNeighbors } from "./neighbors";
 import { correctNumberWord, NUMBER_WORDS_SOURCE, parseWholeNumber } from "./number-words";
 
 const NUMBER = String.raw`(?<!\d[.,]?)[1-9]\d?(?![.,]?\d)|${NUMBER_WORDS_SOURCE}`;
-const YEARS = String.raw`years?|[yv]e?.rs|yea.s|yrs?|y\.?o\b|ans\b|jahre|anos|anni\b|年`;
+const MISREAD_YEARS = "[yv]e?.rs|[rt]ears|yea.s|[a-z]{2}a.s(?= ?old)";
+const YEARS = String.raw`years?|${MISREAD_YEARS}|yrs?|y\.?o\b|ans\b|jahre|anos|anni\b|年`;
 
 const STATEMENT_PATTERN = new RegExp(
   String.raw`(${NUMBER})[\s·•-]*(?:(?:long|full|glorious) ?)?(?:${YEARS})`,
@@ -11,12 +12,15 @@ const STATEMENT_PATTERN = new RegExp(
 );
 const CAPTION_FIRST_PATTERN = new RegExp(String.raw`(?:\baged?|^years)\W*(${NUMBER})(?: ?old)?$`);
 const NUMBER_LINE_PATTERN = new RegExp(String.raw`^(?:aged)?\W*(?:${NUMBER})[^\w%°]*$`);
+const FINAL_NUMBER_PATTERN = new RegExp(String.raw`(?:\b|(?=\d))(?:${NUMBER})[^\w%°]*$`);
+const NUMBER_WORD_LINE_PATTERN = new RegExp(`^(?:${NUMBER_WORDS_SOURCE})$`);
 const CAPTION_PATTERN = new RegExp(
   String.raw`^\W*(?:aged?\W*$|(?:aged?\W*)?(?:${YEARS})\W*(?:$|old|in|d.?age))`,
 );
 
 const MATURATION_PREFIX = /\bage|aged|matur|guaranteed/;
-const MATURATION_SUFFIX = /^\W*(old|of ?age|d.?age|alt|in ?(oak|wood|cask|barrel))/;
+const MATURATION_SUFFIX =
+  /^\W*(old|of ?age|d.?age|alt|in ?(oak|wood|cask|barrel)|kentucky|straight|single|blended)/;
 /** A history, a legal drinking age or the upper end of a range. */
 const UNRELATED_PATTERN =
   /years ?ago|anniversar|celebrat|must ?be|drink|under ?\d|\d ?(-|to) ?\d+ ?y/;
@@ -52,9 +56,12 @@ function findStatements(line: LabelLine): ScoredFinding<number>[] {
 
 function findSplitStatements(lines: readonly LabelLine[]): ScoredFinding<number>[] {
   return findCaptionedValues(lines, CAPTION_PATTERN, /\w/).flatMap(
-    ({ caption, line, distance }) => {
-      const text = correctNumberWord(line.text);
-      if (!NUMBER_LINE_PATTERN.test(text)) return [];
+    ({ caption, line, direction, distance }) => {
+      // "YEARS OLD" continues the line before it, whatever precedes the number there.
+      const isContinued = ["left", "above"].includes(direction) && caption.text.endsWith("old");
+      const pattern = isContinued ? FINAL_NUMBER_PATTERN : NUMBER_LINE_PATTERN;
+      const text = pattern.exec(correctNumberWord(line.text))?.[0];
+      if (!text) return [];
       return {
         value: parseWholeNumber(text),
         lines: [caption, line],
@@ -64,19 +71,31 @@ function findSplitStatements(lines: readonly LabelLine[]): ScoredFinding<number>
   );
 }
 
-/** Finds a large numeral whose caption is lost, if it is a common age or fits the label's dates. */
-function findBareNumeral(lines: readonly LabelLine[]): Finding<number> | undefined {
+function isBareNumber({ text, prominence }: LabelLine): boolean {
+  return (
+    NUMBER_WORD_LINE_PATTERN.test(text) ||
+    (/^[1-5]\d$/.test(text) && prominence >= MIN_NUMERAL_PROMINENCE)
+  );
+}
+
+function followsNumberingCaption(line: LabelLine, lines: readonly LabelLine[]): boolean {
+  return findNeighbors(line, lines)
+    .filter(({ direction }) => direction === "left" || direction === "above")
+    .some((neighbor) => NUMBERING_PATTERN.test(neighbor.line.text));
+}
+
+/** Finds a number without a caption, if it is a common age or fits the label's dates. */
+function findBareAge(lines: readonly LabelLine[]): Finding<number> | undefined {
   const years = lines.flatMap(({ text }) => text.match(YEAR_PATTERN) ?? []).map(Number);
   const yearSpans = years.map((year) => Math.max(...years) - year);
   const likelyAges = [...COMMON_AGES, ...yearSpans, ...yearSpans.map((span) => span - 1)];
   const numeral = lines.find(
     (line) =>
-      /^[1-5]\d$/.test(line.text) &&
-      likelyAges.includes(Number(line.text)) &&
-      line.prominence >= MIN_NUMERAL_PROMINENCE &&
-      !findNeighbors(line, lines).some((neighbor) => NUMBERING_PATTERN.test(neighbor.line.text)),
+      isBareNumber(line) &&
+      likelyAges.includes(parseWholeNumber(line.text)) &&
+      !followsNumberingCaption(line, lines),
   );
-  return numeral && { value: Number(numeral.text), lines: [numeral] };
+  return numeral && { value: parseWholeNumber(numeral.text), lines: [numeral] };
 }
 
 export function findAge(lines: readonly LabelLine[]): Finding<number> | undefined {
@@ -84,5 +103,5 @@ export function findAge(lines: readonly LabelLine[]): Finding<number> | undefine
     ...lines.flatMap(findStatements),
     ...findSplitStatements(lines),
   ]);
-  return statement ?? findBareNumeral(lines);
+  return statement ?? findBareAge(lines);
 }

@@ -26,6 +26,10 @@ function findClosestRange(
   estimatedStart: number,
   maxEditCount: number,
 ): MatchRange | undefined {
+  // An edit also shifts the estimated range by at most one character, which doubles its cost.
+  const estimatedText = textKey.slice(Math.max(0, estimatedStart), estimatedStart + key.length);
+  if (getEditDistance(key, estimatedText) > 2 * maxEditCount) return undefined;
+
   const ranges: (MatchRange & { score: number })[] = [];
   const lastEnd = Math.min(textKey.length, estimatedStart + key.length + maxEditCount);
   for (

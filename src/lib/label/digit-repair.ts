@@ -13,7 +13,8 @@ const NUMBER_CONTEXT_PATTERN = new RegExp(
   [
     /(?<=\d[.,]?)o+(?=\d|$| ?(?:°|proof))/, // "31O7"
     /(?<=^| |aged)[\dilzb][\doilzsb]?(?= ?years)/, // "AGED I2 YEARS"
-    /(?<=^|aged ?)[il]\d$/, // "I8"
+    /^[il]\d$|(?<=aged ?)[il]\d/, // "I8"
+    /\b[il](?= ?lit(?:re|er)\b)/, // "I LITRE"
     /(?<=\d[.,]?)[oisb](?=(?:[.,]\d)? ?%)/, // "4O%"
     /(?<![a-z])[\dt][\dos]{1,3}(?= ?[cm]l)/, // "7OOml"
   ]
@@ -26,6 +27,7 @@ const NUMBER_CONTEXT_PATTERN = new RegExp(
 export function repairDigits(text: string): string {
   return text
     .replace(/(?<=(?:^|aged ?)[1-5]) (?=\d ?years)/, "") // "1 2 YEARS"
+    .replace(/(?<=(?<![\d.,])[4-6]\d)96(?= ?(?:vol|alc))/, "%") // "4096VOL"
     .replace(/(?<=(?<![\d.,])[4-6]\d) ?(?=\d ?% ?(?:vol|alc))/, ".") // "463%VOL"
     .replace(/(?<=\d[05o] ?[cm])[1i|!](?![a-df-z])/g, "l") // "70c1"
     .replace(/(?<=7[05]0 ?m)(?=e?(?![a-z]))/, "l") // "700m"

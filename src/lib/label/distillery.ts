@@ -3,22 +3,25 @@ import { getProminence, type Passage } from "./passages";
 import type { ProducerMention } from "./producer";
 import { formatTitle, isDistinctiveWord, isPronounceable, splitWords } from "./words";
 
+const MIN_NAME_LENGTH = 4;
+const MAX_WORD_COUNT = 3;
+
 const ATTRIBUTION_PATTERNS = [
-  /^(?:.*(?:\b(?:at|by|from) |ed(?:at|by) ?))?(?:the )?([a-zà-ž'’ ]{3,30}?) ?distill(?:ery|ing)/,
-  /^distill(?:ed ?at|ery:):? ?(?:the )?(.{3,30}?)(?: ?distillery|$)/,
+  /^(?:.*(?:\b(?:at|by|from) |ed(?:at|by) ?))?(?:the )?([a-zà-ž'’ ]{4,30}?) ?distill(?:ery|ing)/,
+  /^distill(?:ed ?(?:(?:and|&) ?bottled ?)?(?:at|by)|ery:):? ?(?:the )?(.{3,30}?)(?: ?distillery|$)/,
 ];
 const UNDISCLOSED_PATTERN =
   /secret|undisclosed|unnamed|famous|oldest|family|\b(our|this|their|its)\b/;
 
 function findUnlistedDistilleries(passage: Passage): ScoredFinding<string>[] {
-  if (!passage.text.includes("distill")) return [];
+  if (!passage.text.includes("distill") || passage.text.includes(".com")) return [];
   const text = passage.lines.map(({ source }) => source.text.trim().toLowerCase()).join(" ");
   return ATTRIBUTION_PATTERNS.flatMap((pattern) => {
     const name = pattern.exec(text)?.[1] ?? "";
     const words = splitWords(name);
     const isName =
-      words.length > 0 &&
-      words.length <= 3 &&
+      words.join("").length >= MIN_NAME_LENGTH &&
+      words.length <= MAX_WORD_COUNT &&
       words.every((word) => isDistinctiveWord(word) && isPronounceable(word));
     if (!isName || UNDISCLOSED_PATTERN.test(name)) return [];
     return {

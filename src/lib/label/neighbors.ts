@@ -16,6 +16,9 @@ type FramedNeighbor = Neighbor & { frame: Frame };
 const MAX_ROW_DISTANCE = 8;
 const MAX_COLUMN_DISTANCE = 2.5;
 const CHARACTERS_PER_LINE_HEIGHT = 2;
+/** In widths of the wider line. */
+const MAX_CENTER_OFFSET = 0.15;
+const MAX_EDGE_OFFSET = 0.02;
 
 /** A negative gap is an overlap. */
 function measureGapX(first: Frame, second: Frame): number {
@@ -28,6 +31,33 @@ function measureGapY(first: Frame, second: Frame): number {
 
 function areInSameRow(first: Frame, second: Frame): boolean {
   return -measureGapY(first, second) > Math.min(first.height, second.height) / 2;
+}
+
+/** Returns whether two lines overlap horizontally. Lines without frames do. */
+export function areInSameColumn(
+  { source: first }: LabelLine,
+  { source: second }: LabelLine,
+): boolean {
+  return !first.frame || !second.frame || measureGapX(first.frame, second.frame) < 0;
+}
+
+/** Returns whether two lines share their center or their left edge. Lines without frames do. */
+export function areAligned({ source: first }: LabelLine, { source: second }: LabelLine): boolean {
+  if (!first.frame || !second.frame) return true;
+  const width = Math.max(first.frame.width, second.frame.width);
+  const edgeOffset = first.frame.x - second.frame.x;
+  const centerOffset = edgeOffset + (first.frame.width - second.frame.width) / 2;
+  return (
+    Math.abs(centerOffset) <= width * MAX_CENTER_OFFSET ||
+    Math.abs(edgeOffset) <= width * MAX_EDGE_OFFSET
+  );
+}
+
+/** Lines without frames keep their order. */
+export function sortFromTop(lines: readonly LabelLine[]): LabelLine[] {
+  return [...lines].sort(
+    (first, second) => (first.source.frame?.y ?? 0) - (second.source.frame?.y ?? 0),
+  );
 }
 
 function locateLine(origin: LabelLine, line: LabelLine): FramedNeighbor | undefined {

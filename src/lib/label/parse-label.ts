@@ -36,14 +36,15 @@ export function parseLabel(recognizedLines: readonly RecognizedLine[]): LabelFin
   const passages = getPassages(lines);
   const mentions = findProducers(passages);
   const age = findAge(lines);
+  const caskNumber = findCaskNumber(lines);
   const distillery = findDistillery(passages, mentions);
   const category = findCategory(passages);
   return {
-    name: findName({ lines, passages, mentions, age, category }),
+    name: findName({ lines, passages, mentions, age, caskNumber, distillery, category }),
     age,
     strengthAbv: findStrengthAbv(lines),
     sizeMl: findSizeMl(lines),
-    caskNumber: findCaskNumber(lines),
+    caskNumber,
     distillery,
     region: findRegion(lines, distillery),
     category,

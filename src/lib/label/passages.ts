@@ -17,6 +17,6 @@ export function getPassages(lines: readonly LabelLine[]): Passage[] {
   }));
 }
 
-export function getProminence({ lines }: Passage): number {
+export function getProminence({ lines }: Pick<Passage, "lines">): number {
   return lines.reduce((sum, line) => sum + line.prominence, 0) / lines.length;
 }

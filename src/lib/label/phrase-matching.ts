@@ -9,6 +9,7 @@ import {
 import type { Passage } from "./passages";
 import { isDistinctiveWord, isKnownWord, splitWords } from "./words";
 
+const MIN_LENGTH_PER_LINE = 2;
 const CONFUSABLE_CHARACTERS: Record<string, string> = { 0: "o", 1: "i", l: "i", 5: "s", 8: "b" };
 
 /** `prefix` and `suffix` are the text of the passage around the phrase. */
@@ -19,6 +20,8 @@ export type PhraseMatch<TPhrase> = {
   suffix: string;
   editCount: number;
 };
+
+type IndexedPhrase<TPhrase> = { phrase: TPhrase; key: string; segments: string[] };
 
 function compactText(text: string): string {
   return normalizeText(text).replace(/[^a-z\d]/g, "");
@@ -45,7 +48,19 @@ function getSurroundingText(
 function usesEveryLine({ passage, prefix, suffix }: PhraseMatch<unknown>): boolean {
   const [firstLine, secondLine] = passage.lines;
   if (!firstLine || !secondLine) return true;
-  return prefix.length < firstLine.text.length && suffix.length < secondLine.text.length;
+  return (
+    firstLine.text.length - prefix.length >= MIN_LENGTH_PER_LINE &&
+    secondLine.text.length - suffix.length >= MIN_LENGTH_PER_LINE
+  );
+}
+
+/** Returns whether `text` reads as ordinary words or an address, and so is no misread name. */
+function isOrdinaryText(text: string): boolean {
+  return (
+    text.includes(",") ||
+    text.split(" ").every(isKnownWord) ||
+    !splitWords(text).some(isDistinctiveWord)
+  );
 }
 
 /** Rejects "Dingle" in "single malt", and "Arran" in "warranty". */
@@ -58,15 +73,27 @@ function isCredible({
 }: PhraseMatch<{ name: string }>): boolean {
   const matchedText = passage.text.slice(prefix.length, passage.text.length - suffix.length);
   const isLiteral = compactText(matchedText) === compactText(phrase.name);
-  if (!isLiteral && !splitWords(matchedText).some(isDistinctiveWord)) return false;
+  if (!isLiteral && isOrdinaryText(matchedText)) return false;
   if (compactText(phrase.name).length - 2 * editCount >= MIN_UNIQUE_LENGTH) return true;
   const joinedText = `${/[a-z]*$/.exec(prefix)} ${/^[a-z]*/.exec(suffix)}`;
-  return splitWords(joinedText).every((word) => word === "s" || isKnownWord(word));
+  return splitWords(joinedText).every(
+    (word) => word === "s" || (word.length > 1 && isKnownWord(word)),
+  );
+}
+
+/** Prepares `phrases` for findPhrases. */
+export function indexPhrases<TPhrase extends { name: string }>(
+  phrases: readonly TPhrase[],
+): IndexedPhrase<TPhrase>[] {
+  return phrases.map((phrase) => {
+    const key = getMatchKey(phrase.name);
+    return { phrase, key, segments: splitKey(key) };
+  });
 }
 
 /** Finds the names of `phrases` in `passages`, ignoring spaces and tolerating misreadings. */
 export function findPhrases<TPhrase extends { name: string }>(
-  phrases: readonly TPhrase[],
+  phrases: readonly IndexedPhrase<TPhrase>[],
   passages: readonly Passage[],
 ): PhraseMatch<TPhrase>[] {
   const keyedPassages = passages.map((passage) => ({
@@ -76,9 +103,7 @@ export function findPhrases<TPhrase extends { name: string }>(
   const labelKey = keyedPassages.map(({ textKey }) => textKey).join();
   const matches: PhraseMatch<TPhrase>[] = [];
 
-  for (const phrase of phrases) {
-    const key = getMatchKey(phrase.name);
-    const segments = splitKey(key);
+  for (const { phrase, key, segments } of phrases) {
     if (!segments.some((segment) => labelKey.includes(segment))) continue;
     for (const { passage, textKey } of keyedPassages) {
       const range = findApproximateRange(key, segments, textKey);

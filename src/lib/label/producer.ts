@@ -2,10 +2,12 @@ import { type Producer, PRODUCERS } from "@/lib/constants/producers";
 
 import { type ScoredFinding, sortByScore } from "./label-lines";
 import { getProminence, type Passage } from "./passages";
-import { findPhrases, type PhraseMatch } from "./phrase-matching";
+import { findPhrases, indexPhrases, type PhraseMatch } from "./phrase-matching";
 import vocabulary from "./vocabulary.json";
 
-const MIN_HEADING_PROMINENCE = 0.5;
+const INDEXED_PRODUCERS = indexPhrases(PRODUCERS);
+
+export const MIN_HEADING_PROMINENCE = 0.5;
 const MAX_OTHER_TEXT_LENGTH = 16;
 const ADDRESS_PATTERN = /,|shire|scotland|isle ?of ?islay/;
 
@@ -45,7 +47,7 @@ function scoreMention({
 
 /** Returns the mentions of bundled producers, the most likely first. */
 export function findProducers(passages: readonly Passage[]): ProducerMention[] {
-  const mentions = findPhrases(PRODUCERS, passages).map(scoreMention);
+  const mentions = findPhrases(INDEXED_PRODUCERS, passages).map(scoreMention);
   // In small print, a name that is also a town or a word is part of an address or a sentence.
   return sortByScore(mentions).filter(
     ({ value, isAttributed, isHeading }) =>

@@ -15,6 +15,19 @@ const VOLUME_PATTERN =
 const UNIT_LINE_PATTERN = /^([cm]l|lit(re|er)s?)\W*e?$/;
 const NUMBER_LINE_PATTERN = /^\d+([.,]\d+)?$/;
 
+/** The sizes of bottlings from before metric labels, in Britain and the US. */
+const CUSTOMARY_SIZES_ML: readonly [RegExp, number][] = [
+  [/\b26 ?2[/⁄]3 ?fl|\b4[/⁄]5 ?(quart|qt)/, 757],
+  [/\b13 ?1[/⁄]3 ?fl|\b4[/⁄]5 ?(pint|pt)/, 379],
+];
+
+function findCustomarySizes(line: LabelLine): Finding<number>[] {
+  return CUSTOMARY_SIZES_ML.filter(([pattern]) => pattern.test(line.text)).map(([, value]) => ({
+    value,
+    lines: [line],
+  }));
+}
+
 function findVolumes(text: string, lines: LabelLine[]): Finding<number>[] {
   return (text.match(VOLUME_PATTERN) ?? []).flatMap((volumeText) => {
     const value = parseVolumeMl(volumeText.replaceAll(" ", ""), ".", "ml");
@@ -26,5 +39,9 @@ export function findSizeMl(lines: readonly LabelLine[]): Finding<number> | undef
   const splitVolumes = findCaptionedValues(lines, UNIT_LINE_PATTERN, NUMBER_LINE_PATTERN).flatMap(
     ({ caption, line }) => findVolumes(line.text + caption.text, [line, caption]),
   );
-  return lines.flatMap((line) => findVolumes(line.text, [line]))[0] ?? splitVolumes[0];
+  return (
+    lines.flatMap((line) => findVolumes(line.text, [line]))[0] ??
+    splitVolumes[0] ??
+    lines.flatMap(findCustomarySizes)[0]
+  );
 }

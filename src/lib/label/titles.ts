@@ -1,90 +1,89 @@
 import { type LabelLine, type ScoredFinding, sortByScore } from "./label-lines";
-import { findNeighbors } from "./neighbors";
+import { shareLine } from "./name-parts";
 import { getProminence, type Passage } from "./passages";
-import { findPhrases } from "./phrase-matching";
-import { getTitleWords, LARGE_PROMINENCE } from "./title-words";
+import { findPhrases, indexPhrases } from "./phrase-matching";
+import { getTitleWords, isSentencePart, isTitleNumber } from "./title-words";
 import vocabulary from "./vocabulary.json";
 import { formatTitle, isDistinctiveWord, isKnownWord } from "./words";
 
-const LISTED_TITLES = [...vocabulary.expressions, ...vocabulary.bottlers].map((name) => ({ name }));
+/** A "style", such as Small Batch, is listed too, but many brands share it. */
+type TitleKind = "listed" | "style" | "number" | "knownWords" | "unknownWords";
 
-/** A score is a line's size relative to the median line, plus these bonuses. */
-const BONUSES = { listed: 0.6, knownWord: 0.4, position: 0.4, perEdit: -0.1 };
-const MIN_SCORE = 1.25;
-const MAX_OTHER_TEXT_LENGTH = 24;
+/** Text that may be part of a bottle's name. */
+export type Title = ScoredFinding<string> & { kind: TitleKind };
 
-/** In widths of the wider line. */
-const MAX_CENTER_OFFSET = 0.15;
-const MAX_EDGE_OFFSET = 0.02;
+type UnscoredTitle = Omit<Title, "score">;
 
-/** A title is "certain" if it is listed, large, a number or made of known words. */
-export type Title = ScoredFinding<string> & { isCertain: boolean };
+const LISTED_TITLES = indexPhrases<{ name: string; kind: TitleKind }>([
+  ...vocabulary.expressions.map((name) => ({ name, kind: "listed" as const })),
+  ...vocabulary.bottlers.map((name) => ({ name, kind: "listed" as const })),
+  ...vocabulary.styles.map((name) => ({ name, kind: "style" as const })),
+]);
+
+/** Relative to the median line. A title's score is the amount by which it exceeds its minimum. */
+const MIN_SIZES: Record<TitleKind, number> = {
+  listed: 0.5,
+  style: 0.7,
+  number: 1,
+  knownWords: 0.85,
+  unknownWords: 1,
+};
+
+/** The rest of the line, relative to the length of the listed title. */
+const MAX_OTHER_TEXT_RATIO = 2;
+/** The text around a listed title in a credit, a web address or a description of the cask. */
+const DESCRIPTION_PREFIX_PATTERN = /(\bby|\bin|\bnew|with|www)\W*$|aged ?i|matured/;
+const DESCRIPTION_SUFFIX_PATTERN = /ltd|\.com|^ ?(casks|barrels|staves|cask ?matured)/;
 
 function getMedianProminence(lines: readonly LabelLine[]): number {
   const values = lines.map(({ prominence }) => prominence).sort((first, second) => first - second);
   return values[Math.floor((values.length - 1) / 2)] || 1;
 }
 
-/** Returns whether two lines share their center or their left edge. */
-function areAligned({ source: { frame } }: LabelLine, other: LabelLine): boolean {
-  const otherFrame = other.source.frame;
-  if (!frame || !otherFrame) return true;
-  const width = Math.max(frame.width, otherFrame.width);
-  const edgeOffset = frame.x - otherFrame.x;
-  const centerOffset = edgeOffset + (frame.width - otherFrame.width) / 2;
-  return (
-    Math.abs(centerOffset) <= width * MAX_CENTER_OFFSET ||
-    Math.abs(edgeOffset) <= width * MAX_EDGE_OFFSET
-  );
-}
-
-function findListedTitles(passages: readonly Passage[], medianProminence: number): Title[] {
+function findListedTitles(passages: readonly Passage[]): UnscoredTitle[] {
   return findPhrases(LISTED_TITLES, passages)
-    .filter(({ prefix, suffix }) => {
-      const isCredit = /(\bby|\bin|with|www\.) ?$/.test(prefix) || /ltd|\.com|^ ?cask/.test(suffix);
-      return !isCredit && (prefix + suffix).length <= MAX_OTHER_TEXT_LENGTH;
-    })
-    .map(({ phrase, passage, editCount }) => ({
+    .filter(
+      ({ phrase, passage, prefix, suffix }) =>
+        (prefix + suffix).length <= phrase.name.length * MAX_OTHER_TEXT_RATIO &&
+        !DESCRIPTION_PREFIX_PATTERN.test(prefix) &&
+        !DESCRIPTION_SUFFIX_PATTERN.test(suffix) &&
+        (prefix + suffix === "" || !passage.lines.some(isSentencePart)),
+    )
+    .sort(
+      (first, second) =>
+        first.editCount - second.editCount || second.phrase.name.length - first.phrase.name.length,
+    )
+    .map(({ phrase, passage }) => ({
       value: phrase.name,
+      kind: phrase.kind,
       lines: passage.lines,
-      score:
-        getProminence(passage) / medianProminence + BONUSES.listed + editCount * BONUSES.perEdit,
-      isCertain: true,
     }));
 }
 
-/** Returns the text that may name an expression, a series or an unlisted brand, the best first. */
-export function findTitles(
-  lines: readonly LabelLine[],
-  passages: readonly Passage[],
-  producerLines: readonly LabelLine[],
-): Title[] {
+function readTitle(passage: Passage, lines: readonly LabelLine[]): UnscoredTitle | undefined {
+  if (isTitleNumber(passage, lines))
+    return { value: passage.text, kind: "number", lines: passage.lines };
+  const words = getTitleWords(passage, lines);
+  if (words.length === 0) return undefined;
+  const kind = words.filter(isDistinctiveWord).every(isKnownWord) ? "knownWords" : "unknownWords";
+  return { value: formatTitle(words), kind, lines: passage.lines };
+}
+
+/** Returns the titles of a label, the best first. */
+export function findTitles(lines: readonly LabelLine[], passages: readonly Passage[]): Title[] {
+  const titles = findListedTitles(passages);
+  const longestFirst = [...passages].sort(
+    (first, second) => second.lines.length - first.lines.length,
+  );
+  for (const passage of longestFirst) {
+    const title = readTitle(passage, lines);
+    if (title && !titles.some((other) => shareLine(title, other))) titles.push(title);
+  }
+
   const medianProminence = getMedianProminence(lines);
-  const listedTitles = findListedTitles(passages, medianProminence);
-  const hasProducer = producerLines.length > 0;
-  const likelyLines = hasProducer
-    ? producerLines.flatMap((line) => findNeighbors(line, lines)).map(({ line }) => line)
-    : lines.slice(0, 1);
-
-  const otherTitles = lines.flatMap((line) => {
-    if (listedTitles.some((title) => title.lines.includes(line))) return [];
-    const words = getTitleWords(line, lines);
-    const distinctiveWords = words.filter(isDistinctiveWord);
-    const bonus =
-      (distinctiveWords.some(isKnownWord) ? BONUSES.knownWord : 0) +
-      (likelyLines.includes(line) ? BONUSES.position : 0);
-    const isCertain = line.prominence >= LARGE_PROMINENCE || distinctiveWords.every(isKnownWord);
-    // Small unknown words away from the producer's name are usually a misread seal or ornament.
-    const isStray =
-      hasProducer &&
-      !isCertain &&
-      bonus === 0 &&
-      !producerLines.some((other) => areAligned(line, other));
-    if (words.length === 0 || isStray) return [];
-
-    const sizeScore = line.prominence * Math.max(1 / medianProminence, MIN_SCORE);
-    return { value: formatTitle(words), lines: [line], score: sizeScore + bonus, isCertain };
-  });
-
-  return sortByScore([...listedTitles, ...otherTitles]).filter(({ score }) => score >= MIN_SCORE);
+  const scoredTitles = titles.map((title) => ({
+    ...title,
+    score: getProminence(title) / medianProminence - MIN_SIZES[title.kind],
+  }));
+  return sortByScore(scoredTitles).filter(({ score }) => score >= 0);
 }

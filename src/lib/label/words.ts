@@ -7,22 +7,29 @@ import vocabulary from "./vocabulary.json";
 
 /** Words that appear on many labels and identify no bottle. */
 const GENERIC_WORDS = new Set([...vocabulary.genericWords, ...NUMBER_WORDS]);
-const KNOWN_WORDS = new Set([...GENERIC_WORDS, ...vocabulary.descriptiveWords]);
-const LOWER_CASE_WORDS = new Set(["and", "for", "in", "of", "the"]);
+/** Words that can be part of a title but are none alone, such as "edition" and "texas". */
+const DEPENDENT_WORDS = new Set(vocabulary.dependentWords);
+const KNOWN_WORDS = new Set([...GENERIC_WORDS, ...DEPENDENT_WORDS, ...vocabulary.descriptiveWords]);
+const LOWER_CASE_WORDS = new Set(["a", "and", "for", "in", "of", "on", "the"]);
 
 /** A shorter word is one edit away from too many other words. */
 const MIN_CORRECTABLE_LENGTH = 7;
 const CORRECTIONS = [...KNOWN_WORDS].filter((word) => word.length > 3);
+const GENERIC_CORRECTIONS = CORRECTIONS.filter((word) => GENERIC_WORDS.has(word));
+/** Up to this length, two descriptive words without a space are one name, such as "Blackwood". */
+const MAX_COMPOUND_LENGTH = 10;
 
 /** Parts by which a generic word is still recognized after a bad misreading. */
 const GENERIC_FRAGMENT_PATTERN =
-  /scot[cgl]|[cs]otch|^sing$|otla|whis[kh]|hisk|sing[li]|^i?ngle|strai|dist[il]|tille|bott?[li]|kentu|ourb|produ|filter|matur|establ|ghland/;
+  /scot[cgl]|[cs]otch|otla|whis[kh]|hisk|sing[li]|^i?ngle|strai|dist[il]|tille|bott?[li]|kentu|ourb|produ|filter|matur|establ|ghland/;
 const JOINED_WORD_PATTERN =
   /distillery|distilling|whiske?y|bourbon|reserve|edition|collection|^the(?=glen)/g;
-const TOKEN_PATTERN = /[a-zà-ž]+(?:['’][a-z]+)?|\d+(?:\.\d+)?|&/g;
+/** Two initials, a word, a number or an ampersand. */
+const TOKEN_PATTERN =
+  /(?<![a-z.])(?:[a-z]\.){2}(?= ?[a-z]{3})|[a-zà-ž]+(?:['’][a-z]+)?|\d+(?:\.\d+)?|&/g;
 
 const ONSET =
-  "(?:[bcfgp][hlr]?|ch[lr]|[dt][hrw]?|thr|k[hlnr]?|mh?|mc[b-z]?|s[chklmnpqtw]?|s[chpt][hlr]|w[hr]?|[hjlnqrvxz])";
+  "(?:[bcfgp][hlr]?|ch[lr]|[dt][hrw]?|thr|k[hlnr]?|mh?|mc[b-z]?|s[chklmnpqtvw]?|s[chpt][hlr]|w[hr]?|[hjlnqrvxz])";
 const CODA =
   "(?:[lmnrw]?(?:[bcdfgkmnpstxz]|[cdgmpst]h|ck|ff|ght|[cfpstx]t|t?ch|s[kp]|tz)|[hlrw]|ll|r[lr]|hn|gn)s?";
 const INITIAL_PATTERN = new RegExp(`^${ONSET}?$`);
@@ -43,11 +50,14 @@ function splitIntoKnownWords(token: string): string[] | undefined {
   return splitsByLength[token.length];
 }
 
+function isOneEditApart(first: string, second: string): boolean {
+  return Math.abs(first.length - second.length) <= 1 && getEditDistance(first, second) === 1;
+}
+
 function correctWord(token: string): string | undefined {
   return CORRECTIONS.find(
     (word) =>
-      Math.abs(word.length - token.length) <= 1 &&
-      getEditDistance(word, token) === 1 &&
+      isOneEditApart(word, token) &&
       (word.length >= MIN_CORRECTABLE_LENGTH || !isPronounceable(token)),
   );
 }
@@ -59,10 +69,24 @@ function correctToken(token: string): string[] {
   return firstWord && secondWord ? [firstWord, secondWord] : [correctWord(token) ?? token];
 }
 
+function splitToken(token: string): string[] {
+  if (KNOWN_WORDS.has(token)) return [token];
+  const words = splitIntoKnownWords(token) ?? correctToken(token);
+  const isCompound =
+    words.length > 1 && token.length <= MAX_COMPOUND_LENGTH && words.every(isDistinctiveWord);
+  return isCompound ? [token] : words;
+}
+
 /** Splits `text` into lower-case words. Known words are separated if joined, and corrected. */
 export function splitWords(text: string): string[] {
-  const tokens = text.toLowerCase().replace(JOINED_WORD_PATTERN, " $& ").match(TOKEN_PATTERN) ?? [];
-  return tokens.flatMap((token) => splitIntoKnownWords(token) ?? correctToken(token));
+  const tokens = text
+    .replace(/(?<=[a-z]{4})(?=[A-Z][a-z]{2})/g, " ") // "HeronPoint"
+    .toLowerCase()
+    .replace(/(?<=[a-z])0(?=[a-z])/g, "o") // "HER0N"
+    .replace(/(?<=[a-z])1(?=[a-z])/g, "i") // "PO1NT"
+    .replace(JOINED_WORD_PATTERN, " $& ")
+    .match(TOKEN_PATTERN);
+  return tokens?.flatMap(splitToken) ?? [];
 }
 
 function isGenericWord(word: string): boolean {
@@ -73,9 +97,21 @@ export function isKnownWord(word: string): boolean {
   return KNOWN_WORDS.has(word);
 }
 
+export function isDependentWord(word: string): boolean {
+  return DEPENDENT_WORDS.has(word);
+}
+
+/** Returns whether an unknown `word` is a part of a generic word, or one edit away from one. */
+export function isMisreadGenericWord(word: string): boolean {
+  return (
+    !isKnownWord(word) &&
+    GENERIC_CORRECTIONS.some((generic) => generic.includes(word) || isOneEditApart(generic, word))
+  );
+}
+
 /** Returns whether `word` can tell one bottle from another. */
 export function isDistinctiveWord(word: string): boolean {
-  return /^\D{3}/.test(word) && !isGenericWord(word);
+  return /^[^\d.]{3}/.test(word) && !isGenericWord(word);
 }
 
 /** Returns whether `word` can be pronounced. Misread ornaments and signatures rarely can. */
@@ -94,5 +130,6 @@ export function formatTitle(words: readonly string[]): string {
   return words
     .map((word, index) => (index > 0 && LOWER_CASE_WORDS.has(word) ? word : capitalizeText(word)))
     .join(" ")
+    .replace(/(?<=\b(?:[A-Z]\.|Mc|O'))[a-z]/g, (letter) => letter.toUpperCase())
     .replace(/\bN(?:o | 0?)(?=\d)/, "No. ");
 }

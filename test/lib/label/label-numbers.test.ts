@@ -22,6 +22,12 @@ describe("age", () => {
     ["AGED|YEARS|23", 23],
     ["TWELUE|YEARS OLD", 12],
     ["Aged at least 4 years|Age 9 years", 9],
+    ["AGEDl7tEARS", 17],
+    ["7|VFANS OLD", 7],
+    ["HERON STONE 19|YEARS OLD", 19],
+    ["DEANSTON|EIGHTEEN", 18],
+    ["Heron Point 9 Year Straight Bourbon Whiskey", 9],
+    ["DEANSTON|21|WINTER EDITION", 21],
     ["Distilled 1990|31|Bottled 2022", 31],
   ])("reads %s as %d", (text, expectedAge) => {
     expect(parseLabelValues(text).age).toBe(expectedAge);
@@ -37,6 +43,8 @@ describe("age", () => {
     "You must be 21 years old",
     "Aged 6-8 years",
     "Batch|12",
+    "CHAPTER|TEN",
+    "YELLOWSTONE|YEARS OLD",
   ])("proposes nothing for %s", (text) => {
     expect(parseLabelValues(text).age).toBeUndefined();
   });
@@ -61,6 +69,7 @@ describe("strength", () => {
     ["4O% ALC/VOL", 40],
     ["ALC./VOL. 57.15%", 57.15],
     ["463%VOL", 46.3],
+    ["4396VOL", 43],
     ["ABV: 52", 52],
     ["alc. 55.2", 55.2],
     ["STRENGTH|58.9", 58.9],
@@ -97,6 +106,10 @@ describe("size", () => {
     ["70c1", 700],
     ["70d", 700],
     ["750 m", 750],
+    ["I LITRE", 1000],
+    ["26⅔ FL. OZS.", 757],
+    ["4/5 QUART", 757],
+    ["13 1/3 fl oz", 379],
     ["750|ML", 750],
   ])("reads %s as %d ml", (text, expectedSizeMl) => {
     expect(parseLabelValues(text).sizeMl).toBe(expectedSizeMl);
