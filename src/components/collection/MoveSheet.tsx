@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from "react";
 
 import { ChipRow } from "@/components/ChipRow";
-import { ChoiceChip } from "@/components/ChoiceChip";
 import { FormSheet } from "@/components/form/FormSheet";
 import { TextInputField } from "@/components/form/TextInputField";
+import { RadioChips } from "@/components/RadioChips";
 import { useBottles } from "@/hooks/use-catalog";
 import { useCommitChange } from "@/hooks/use-commit-change";
 import { useEditorForm } from "@/hooks/use-editor-form";
@@ -57,15 +57,12 @@ export function MoveSheet({ bottleIds, onMoved, onClose }: MoveSheetProps): Reac
     >
       <TextInputField form={form} name="location" label="Location" isLastField />
       <ChipRow>
-        {suggestions.map((location) => (
-          <ChoiceChip
-            key={location}
-            role="radio"
-            label={location}
-            isSelected={location === typedText}
-            onPress={() => form.setValues({ location })}
-          />
-        ))}
+        <RadioChips
+          values={suggestions}
+          selectedValue={typedText}
+          formatLabel={String}
+          onSelect={(location) => form.setValues({ location })}
+        />
       </ChipRow>
     </FormSheet>
   );

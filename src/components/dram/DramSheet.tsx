@@ -14,7 +14,7 @@ import { createDramFormSchema, POUR_PRESETS } from "@/lib/fields/dram-form";
 import { formatVolumeInput } from "@/lib/fields/field-schemas";
 import { toCalendarDate } from "@/lib/format/dates";
 import { parseVolumeMl } from "@/lib/format/quantity-parsing";
-import { convertToMl, formatFillPercent, formatVolume } from "@/lib/format/units";
+import { formatFillPercent, formatVolume } from "@/lib/format/units";
 import type { Bottle } from "@/lib/schemas/bottle";
 
 import { PourStepper } from "./PourStepper";
@@ -55,13 +55,7 @@ export function DramSheet({ bottle, sizeMl, onClose }: DramSheetProps): ReactNod
       }}
     >
       <PourStepper form={form} pouredMl={pouredMl} />
-      <VolumeChips
-        form={form}
-        name="pouredMl"
-        volumesMl={POUR_PRESETS[volumeUnit].volumes.map((volume) =>
-          convertToMl(volume, volumeUnit),
-        )}
-      />
+      <VolumeChips form={form} name="pouredMl" volumesMl={POUR_PRESETS[volumeUnit].volumesMl} />
       <CalendarDateField form={form} name="date" label="Date" />
       <TextInputField
         form={form}

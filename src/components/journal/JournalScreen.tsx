@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
-import { ChoiceChip } from "@/components/ChoiceChip";
 import { ScreenContainer } from "@/components/navigation/ScreenContainer";
 import { StackScreen } from "@/components/navigation/StackScreen";
 import { TitleBar } from "@/components/navigation/TitleBar";
+import { RadioChips } from "@/components/RadioChips";
 import { SearchInput } from "@/components/SearchInput";
 import { SearchListScrollView } from "@/components/SearchListScrollView";
 import { useBackgroundSearch } from "@/hooks/use-background-search";
@@ -19,7 +19,7 @@ import {
   TIMELINE_FILTERS,
   type TimelineFilter,
 } from "@/lib/domain/journal-timeline";
-import { capitalizeText, formatCount } from "@/lib/format/text";
+import { formatCount } from "@/lib/format/text";
 import type { Bottle } from "@/lib/schemas/bottle";
 import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 
@@ -67,15 +67,7 @@ export function JournalScreen(): ReactNode {
           <View style={styles.header}>
             <SearchInput label="Search notes and bottles" value={query} onChange={setQuery} />
             <View style={styles.filters}>
-              {TIMELINE_FILTERS.map((choice) => (
-                <ChoiceChip
-                  key={choice}
-                  role="radio"
-                  label={capitalizeText(choice)}
-                  isSelected={choice === filter}
-                  onPress={() => setFilter(choice)}
-                />
-              ))}
+              <RadioChips values={TIMELINE_FILTERS} selectedValue={filter} onSelect={setFilter} />
 
               <AppText variant="secondary" style={styles.count}>
                 {isSearching ? "Searching…" : formatCount(records.length, "entry", "entries")}

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { CurrencySheet } from "@/components/form/CurrencySheet";
+import { VolumeSheet } from "@/components/form/VolumeSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { useCatalog } from "@/hooks/use-catalog";
@@ -8,20 +9,12 @@ import { useCommitChange } from "@/hooks/use-commit-change";
 import { useFormatters } from "@/hooks/use-formatters";
 import { CURRENCIES } from "@/lib/constants/currencies";
 import { updateSettings } from "@/lib/domain/settings";
-import { COMMON_BOTTLE_SIZES_ML, POUR_PRESETS } from "@/lib/fields/dram-form";
-import {
-  createDefaultPourFormSchema,
-  createDefaultSizeFormSchema,
-} from "@/lib/fields/default-volume-form";
 import { joinDetails } from "@/lib/format/text";
-import { convertToMl } from "@/lib/format/units";
-
-import { DefaultVolumeSheet } from "./DefaultVolumeSheet";
 
 /** The values that new bottles, drams and wishes start with. */
 export function DefaultsSection(): ReactNode {
   const settings = useCatalog((catalog) => catalog.settings);
-  const { defaultCurrency, defaultPourMl, defaultBottleSizeMl, volumeUnit } = settings;
+  const { defaultCurrency, defaultPourMl, defaultBottleSizeMl } = settings;
   const { formatVolume } = useFormatters();
   const commitChange = useCommitChange();
   const [openSheet, setOpenSheet] = useState<"currency" | "pour" | "size">();
@@ -60,22 +53,22 @@ export function DefaultsSection(): ReactNode {
         />
       )}
       {openSheet === "pour" && (
-        <DefaultVolumeSheet
+        <VolumeSheet
+          kind="pour"
           title="Your usual pour"
-          label="Pour"
-          volumeMl={defaultPourMl}
-          presetsMl={POUR_PRESETS[volumeUnit].volumes.map((pour) => convertToMl(pour, volumeUnit))}
-          createSchema={createDefaultPourFormSchema}
+          submitLabel="Save"
+          initialVolumeMl={defaultPourMl}
+          onSave={(volumeMl) => commitChange(updateSettings({ defaultPourMl: volumeMl }))}
           onClose={closeSheet}
         />
       )}
       {openSheet === "size" && (
-        <DefaultVolumeSheet
+        <VolumeSheet
+          kind="bottleSize"
           title="Your usual bottle size"
-          label="Size"
-          volumeMl={defaultBottleSizeMl}
-          presetsMl={COMMON_BOTTLE_SIZES_ML}
-          createSchema={createDefaultSizeFormSchema}
+          submitLabel="Save"
+          initialVolumeMl={defaultBottleSizeMl}
+          onSave={(volumeMl) => commitChange(updateSettings({ defaultBottleSizeMl: volumeMl }))}
           onClose={closeSheet}
         />
       )}

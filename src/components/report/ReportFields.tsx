@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { ChipRow } from "@/components/ChipRow";
-import { ChoiceChip } from "@/components/ChoiceChip";
 import { TextInputField } from "@/components/form/TextInputField";
+import { RadioChips } from "@/components/RadioChips";
 import type { EditorForm } from "@/hooks/use-editor-form";
 import { useFormValue } from "@/hooks/use-form-field";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -35,15 +35,12 @@ export function ReportFields({ form, bottles }: ReportFieldsProps): ReactNode {
       {currencyCodes.length > 0 && (
         <View style={styles.totals}>
           <ChipRow>
-            {[undefined, ...currencyCodes].map((code) => (
-              <ChoiceChip
-                key={code ?? "all"}
-                role="radio"
-                label={code ?? "All currencies"}
-                isSelected={code === currency}
-                onPress={() => form.setValues({ currency: code ?? "" })}
-              />
-            ))}
+            <RadioChips
+              values={["", ...currencyCodes]}
+              selectedValue={currency ?? ""}
+              formatLabel={(code) => code || "All currencies"}
+              onSelect={(code) => form.setValues({ currency: code })}
+            />
           </ChipRow>
           {valueTotals.map((total) => (
             <View key={total.currency} accessible style={styles.total}>

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 
-import { ActionButton } from "@/components/ActionButton";
 import { ChipRow } from "@/components/ChipRow";
 import { ChoiceChip } from "@/components/ChoiceChip";
 import { CalendarDateField } from "@/components/form/CalendarDateField";
+import { DeleteRecordButton } from "@/components/form/DeleteRecordButton";
 import { FormSheet } from "@/components/form/FormSheet";
 import { MoneyFields } from "@/components/form/MoneyFields";
 import { TextInputField } from "@/components/form/TextInputField";
-import { usePrompts } from "@/contexts/prompt-context";
 import { useServices } from "@/contexts/services-context";
 import { useSetting } from "@/hooks/use-catalog";
 import { useCommitChange } from "@/hooks/use-commit-change";
@@ -33,7 +32,6 @@ export function ValueSheet({ bottle, entry, onClose }: ValueSheetProps): ReactNo
   const formatters = useFormatters();
   const defaultCurrency = useSetting("defaultCurrency");
   const { getCurrentTime } = useServices();
-  const { requestConfirmation } = usePrompts();
   const pricePaid = getPricePaid(bottle);
 
   const form = useEditorForm({
@@ -49,17 +47,6 @@ export function ValueSheet({ bottle, entry, onClose }: ValueSheetProps): ReactNo
         entry ? editValueEntry(bottle.id, entry.id, input) : addValueEntry(bottle.id, input),
       ),
   });
-
-  async function requestDeletion(deletedEntry: ValueEntry): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this value?",
-      message: `${formatters.formatMoney(deletedEntry)}, dated ${formatDate(deletedEntry.recordedAt)}.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await form.completeWithAction(() => commitChange(deleteValueEntry(bottle.id, deletedEntry.id)));
-  }
 
   return (
     <FormSheet
@@ -92,10 +79,15 @@ export function ValueSheet({ bottle, entry, onClose }: ValueSheetProps): ReactNo
       <CalendarDateField form={form} name="date" label="Date" />
       <TextInputField form={form} name="note" label="Note (optional)" kind="sentence" isLastField />
       {entry && (
-        <ActionButton
-          variant="destructiveText"
+        <DeleteRecordButton
+          form={form}
+          variant="text"
           label="Delete value"
-          onPress={() => requestDeletion(entry)}
+          confirmation={{
+            title: "Delete this value?",
+            message: `${formatters.formatMoney(entry)}, dated ${formatDate(entry.recordedAt)}.`,
+          }}
+          change={deleteValueEntry(bottle.id, entry.id)}
         />
       )}
     </FormSheet>

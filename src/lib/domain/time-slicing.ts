@@ -10,7 +10,7 @@ export class CancellationError extends Error {
 }
 
 /** Lets the app render. It uses setTimeout, because React Native's setImmediate is a microtask. */
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

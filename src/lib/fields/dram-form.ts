@@ -1,7 +1,8 @@
 import * as z from "zod";
 
 import type { DramInput } from "@/lib/domain/drams";
-import { pouredMlSchema, sizeMlSchema } from "@/lib/schemas/bottle-records";
+import { convertToMl } from "@/lib/format/units";
+import { pouredMlSchema } from "@/lib/schemas/bottle-records";
 import type { VolumeUnit } from "@/lib/schemas/settings";
 
 import {
@@ -12,13 +13,14 @@ import {
   requireField,
 } from "./field-schemas";
 
-/** Pour sizes and the stepper's increment, each in its own unit. */
-export const POUR_PRESETS: Record<VolumeUnit, { volumes: number[]; increment: number }> = {
-  ml: { volumes: [15, 25, 30, 35, 50], increment: 5 },
-  oz: { volumes: [0.5, 1, 1.5, 2, 3], increment: 0.25 },
+/** The suggested pours, and the stepper's increment in the display unit. */
+export const POUR_PRESETS: Record<VolumeUnit, { volumesMl: number[]; increment: number }> = {
+  ml: { volumesMl: [15, 25, 30, 35, 50], increment: 5 },
+  oz: {
+    volumesMl: [0.5, 1, 1.5, 2, 3].map((ounces) => convertToMl(ounces, "oz")),
+    increment: 0.25,
+  },
 };
-
-export const COMMON_BOTTLE_SIZES_ML = [200, 500, 700, 750, 1000];
 
 export type DramFormValues = Record<"pouredMl" | "date" | "note", string>;
 
@@ -30,13 +32,5 @@ export function createDramFormSchema(options: FieldOptions): z.ZodType<DramInput
     ),
     date: createDateField(options),
     note: noteField,
-  });
-}
-
-export function createBottleSizeFormSchema(
-  options: FieldOptions,
-): z.ZodType<{ sizeMl: number }, { sizeMl: string }> {
-  return z.object({
-    sizeMl: requireField(createVolumeField(sizeMlSchema, "Size", options), "Enter a size."),
   });
 }
