@@ -2,9 +2,7 @@ import { expect } from "@playwright/test";
 
 import { test } from "../support/fixtures";
 import { getButton, swipeFrom } from "../support/interactions";
-
-/** Chromium drops a tap during a fling, and a row ignores one until it has closed. */
-const SWIPE_SETTLE_MS = 1000;
+import { SWIPE_SETTLE_MS } from "../support/swipe-timing";
 
 test("a swipe and two taps log a default dram", async ({ page }) => {
   await page.goto("/?sample=12");

@@ -42,6 +42,17 @@ testScreenState("bottle-archive", {
   mainAction: "Archive",
 });
 
+testScreenState("bottle-archive-details", {
+  url,
+  prepare: async (page) => {
+    await chooseMenuItem(page, "Archive");
+    await page.getByRole("radio", { name: "Sold" }).click();
+    await getButton(page, "Archive").click();
+    await chooseMenuItem(page, "Edit archive details");
+  },
+  mainAction: "Save",
+});
+
 testScreenState("bottle-delete", {
   url,
   prepare: (page) => chooseMenuItem(page, "Delete"),

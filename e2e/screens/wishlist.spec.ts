@@ -16,5 +16,6 @@ testScreenState("wishlist-no-results", {
 
 testScreenState("wishlist-editor", {
   url: "/wishlist/springbank-21?sample=12",
+  prepare: (page) => page.getByLabel("Distillery").fill("Spring"),
   mainAction: "Save wish",
 });
