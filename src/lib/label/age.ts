@@ -23,7 +23,7 @@ const MATURATION_SUFFIX =
   /^\W*(old|of ?age|d.?age|alt|in ?(oak|wood|cask|barrel)|kentucky|straight|single|blended)/;
 /** A history, a legal drinking age or the upper end of a range. */
 const UNRELATED_PATTERN =
-  /years ?ago|anniversar|celebrat|must ?be|drink|under ?\d|\d ?(-|to) ?\d+ ?y/;
+  /years ?ago|anniversar|celebrat|must ?be|drink|up ?to|under ?\d|\d ?(-|to) ?\d+ ?y/;
 const YEAR_PATTERN = /(?<!\d)(?:19|20)\d\d(?!\d)/g;
 const MINIMUM_PATTERN = /at ?least|minimum|over|less ?than/;
 const NUMBERING_PATTERN = /\bno\b|n°|#|batch|edition|release|chapter|series|bottle\b|cask$|barrel$/;

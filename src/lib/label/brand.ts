@@ -22,6 +22,7 @@ const WHISKEY_TERM_PATTERN = /whis|malt|bourbon|rye|scot|cask|barrel|distil|proo
 function isSecondBrand(mention: ProducerMention, main: ProducerMention): boolean {
   return (
     mention.isHeading &&
+    mention.editCount === 0 &&
     !mention.isAttributed &&
     mention.score >= main.score * MIN_SECOND_BRAND_SCORE_RATIO &&
     mention.value.name !== main.value.distillery?.name &&

@@ -1,8 +1,8 @@
 import { type Finding, type LabelLine, type ScoredFinding, sortByScore } from "./label-lines";
 import { findNeighbors, type Neighbor } from "./neighbors";
 
-const CASK = String.raw`(?:[cg]as[kr]s?|barrel|butt|hogshead|barrique|puncheon|octave|fass|\bfut)`;
-const NUMBER_SIGN = String.raw`(?:number|nummer|numero|reference|ref|code|id\b|nos\b|n[o0rq°]|n\b|#)`;
+const CASK = String.raw`(?:[cg]as[kr]s?|barre[lfi1]|butt|hogshead|barrique|puncheon|octave|fass|\bfut)`;
+const NUMBER_SIGN = String.raw`(?:number|nummer|numero|reference|ref|code|id\b|nos\b|n[o0rq°]|n\b|n(?=\d)|#)`;
 const CAPTION = String.raw`${CASK}\W{0,3}(?:${NUMBER_SIGN}\W{0,4}){1,2}`;
 const CODE = String.raw`\d+\.\d+(?![.\d])|(?:[a-z]{1,4}[ .-]?)?\d[a-z\d]*(?:(?:[./+&-]| [&+] )[a-z]{0,2}\d[a-z\d]*|-[a-z]\b)*`;
 
@@ -26,6 +26,8 @@ const OTHER_CAPTION_PATTERN =
 const JOINED_CAPTION_PATTERN = /(bottle|distil|batch|date|aged).*/;
 
 const DIRECTION_SCORES = { right: 10, below: 0.5, above: 0 };
+/** Relative to the caption. Larger type is an age or a vintage beside the table. */
+const MAX_CELL_SIZE = 4;
 
 function toFinding(text: string | undefined, lines: LabelLine[]): Finding<string>[] {
   const code = text?.replace(JOINED_CAPTION_PATTERN, "");
@@ -70,6 +72,7 @@ function findTableCodes(caption: LabelLine, lines: readonly LabelLine[]): Scored
   return findNeighbors(caption, lines).flatMap((cell) => {
     const { line, direction, distance } = cell;
     if (direction === "left" || belongsToOtherCaption(cell, caption, lines)) return [];
+    if (line.prominence > caption.prominence * MAX_CELL_SIZE) return [];
     if (!hasNumberSign && !BARE_CODE_PATTERN.test(`${caption.text} ${line.text}`)) return [];
     const score = DIRECTION_SCORES[direction] - distance;
     return toFinding(CODE_LINE_PATTERN.exec(line.text)?.[1], [caption, line]).map((finding) => ({

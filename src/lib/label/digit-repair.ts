@@ -16,6 +16,7 @@ const NUMBER_CONTEXT_PATTERN = new RegExp(
     /^[il]\d$|(?<=aged ?)[il]\d/, // "I8"
     /\b[il](?= ?lit(?:re|er)\b)/, // "I LITRE"
     /(?<=\d[.,]?)[oisb](?=(?:[.,]\d)? ?%)/, // "4O%"
+    /\bs(?=\d(?:[.,]\d\d?)? ?%)/, // "S6.9%"
     /(?<![a-z])[\dt][\dos]{1,3}(?= ?[cm]l)/, // "7OOml"
   ]
     .map(({ source }) => source)
@@ -28,7 +29,7 @@ export function repairDigits(text: string): string {
   return text
     .replace(/(?<=(?:^|aged ?)[1-5]) (?=\d ?years)/, "") // "1 2 YEARS"
     .replace(/(?<=(?<![\d.,])[4-6]\d)96(?= ?(?:vol|alc))/, "%") // "4096VOL"
-    .replace(/(?<=(?<![\d.,])[4-6]\d) ?(?=\d ?% ?(?:vol|alc))/, ".") // "463%VOL"
+    .replace(/(?<=(?<![\d.,])[4-6]\d) ?(?=\d ?% ?(?:v[o0]l|alc))/, ".") // "463%VOL"
     .replace(/(?<=\d[05o] ?[cm])[1i|!](?![a-df-z])/g, "l") // "70c1"
     .replace(/(?<=7[05]0 ?m)(?=e?(?![a-z]))/, "l") // "700m"
     .replace(/(?<=(?<![\d.,])(?:35|50|70|75) ?)[cd](?=e?(?![a-z\d]))/g, "cl") // "70d"

@@ -7,19 +7,21 @@ const MIN_NAME_LENGTH = 4;
 const MAX_WORD_COUNT = 3;
 
 const ATTRIBUTION_PATTERNS = [
-  /^(?:.*(?:\b(?:at|by|from) |ed(?:at|by) ?))?(?:the )?([a-zà-ž'’ ]{4,30}?) ?distill(?:ery|ing)/,
-  /^distill(?:ed ?(?:(?:and|&) ?bottled ?)?(?:at|by)|ery:):? ?(?:the )?(.{3,30}?)(?: ?distillery|$)/,
+  /^(?:.*(?:\b(?:at|by|from) |ed(?:at|by) ?))?(?:the )?([a-zà-ž'’ ]{4,30}?) ?distill(?:ery|ing)/i,
+  /^distill(?:ed ?(?:(?:and|&) ?bottled ?)?(?:at|by)|ery:):? ?(?:the )?(.{3,30}?)(?: ?distillery|$)/i,
 ];
 const UNDISCLOSED_PATTERN =
-  /secret|undisclosed|unnamed|famous|oldest|family|\b(our|this|their|its)\b/;
+  /secret|undisclosed|unnamed|famous|oldest|family|\b(our|this|their|its)\b/i;
 
 function findUnlistedDistilleries(passage: Passage): ScoredFinding<string>[] {
   if (!passage.text.includes("distill") || passage.text.includes(".com")) return [];
-  const text = passage.lines.map(({ source }) => source.text.trim().toLowerCase()).join(" ");
+  const text = passage.lines.map(({ source }) => source.text.trim()).join(" ");
   return ATTRIBUTION_PATTERNS.flatMap((pattern) => {
     const name = pattern.exec(text)?.[1] ?? "";
     const words = splitWords(name);
+    // A name that starts in lower case has lost its first letters.
     const isName =
+      /^[^a-z]/.test(name) &&
       words.join("").length >= MIN_NAME_LENGTH &&
       words.length <= MAX_WORD_COUNT &&
       words.every((word) => isDistinctiveWord(word) && isPronounceable(word));

@@ -82,7 +82,9 @@ export function selectExpressions(sources: ExpressionSources): NamePart[] {
   const { titles, brands, mentions, lines } = sources;
   const producerNames = [
     ...brands.map(({ value }) => value),
-    ...mentions.map(({ value }) => value.name),
+    ...mentions
+      .filter(({ editCount, isAttributed }) => editCount === 0 || isAttributed)
+      .map(({ value }) => value.name),
   ];
   const candidates = titles
     .filter((title) => hasCrediblePosition(title, sources))

@@ -10,7 +10,14 @@ import type { Passage } from "./passages";
 import { isDistinctiveWord, isKnownWord, splitWords } from "./words";
 
 const MIN_LENGTH_PER_LINE = 2;
-const CONFUSABLE_CHARACTERS: Record<string, string> = { 0: "o", 1: "i", l: "i", 5: "s", 8: "b" };
+const CONFUSABLE_CHARACTERS: Record<string, string> = {
+  0: "o",
+  1: "i",
+  l: "i",
+  5: "s",
+  8: "b",
+  g: "c",
+};
 
 /** `prefix` and `suffix` are the text of the passage around the phrase. */
 export type PhraseMatch<TPhrase> = {
@@ -30,7 +37,7 @@ function compactText(text: string): string {
 /** Keeps only letters and digits, and maps characters that look alike to one of them. */
 export function getMatchKey(text: string): string {
   return compactText(text).replace(
-    /[01l58]/g,
+    /[01l58g]/g,
     (character) => CONFUSABLE_CHARACTERS[character] ?? character,
   );
 }
@@ -73,10 +80,12 @@ function isCredible({
 }: PhraseMatch<{ name: string }>): boolean {
   const matchedText = passage.text.slice(prefix.length, passage.text.length - suffix.length);
   const isLiteral = compactText(matchedText) === compactText(phrase.name);
-  if (!isLiteral && isOrdinaryText(matchedText)) return false;
+  const joinedPrefix = /[a-z]*$/.exec(prefix)?.[0] ?? "";
+  const joinedSuffix = /^[a-z]*/.exec(suffix)?.[0] ?? "";
+  const wholeWords = joinedPrefix + matchedText + joinedSuffix;
+  if (!isLiteral && [matchedText, wholeWords].some(isOrdinaryText)) return false;
   if (compactText(phrase.name).length - 2 * editCount >= MIN_UNIQUE_LENGTH) return true;
-  const joinedText = `${/[a-z]*$/.exec(prefix)} ${/^[a-z]*/.exec(suffix)}`;
-  return splitWords(joinedText).every(
+  return splitWords(`${joinedPrefix} ${joinedSuffix}`).every(
     (word) => word === "s" || (word.length > 1 && isKnownWord(word)),
   );
 }

@@ -20,6 +20,7 @@ export type ProducerMention = ScoredFinding<Producer> & {
   isStandalone: boolean;
   /** Whether the name is standalone and large. */
   isHeading: boolean;
+  editCount: number;
 };
 
 function scoreMention({
@@ -42,7 +43,15 @@ function scoreMention({
     (isHeading ? SCORES.heading : 0) +
     phrase.name.length * SCORES.perCharacter +
     editCount * SCORES.perEdit;
-  return { value: phrase, lines: passage.lines, score, isAttributed, isStandalone, isHeading };
+  return {
+    value: phrase,
+    lines: passage.lines,
+    score,
+    isAttributed,
+    isStandalone,
+    isHeading,
+    editCount,
+  };
 }
 
 /** Returns the mentions of bundled producers, the most likely first. */

@@ -21,17 +21,17 @@ const LARGE_PROMINENCE = 0.6;
 const HEADLINE_PROMINENCE = 0.9;
 const MIN_SPLIT_TITLE_SIZE_RATIO = 0.75;
 
-/** A measurement, a caption, an address or a credit. */
+/** A measurement, a caption, an address, a credit or a health notice. */
 const SMALL_PRINT_PATTERN =
-  /[%:,@/]|\d ?[cm]l|www|\.com|\b(ltd|inc|by|since|estd?|estab|notes?|ref|months)\b|matured|(distilled|bottled|aged|finished) ?(in|at|on|by)|(cask|barrel|bottle|butt|hogshead|fass) ?(n[o0r°]|#)|(casks|barrels)$/;
+  /[%:,@/?]|\d ?[cm]l|www|\.com|\b(ltd|inc|by|since|estd?|estab|notes?|ref|months|drink)\b|matured|(distilled|bottled|aged|finished) ?(in|at|on|by)|(cask|barrel|bottle|butt|hogshead|fass) ?(n[o0r°]|#)|(casks|barrels)$/;
 const JOB_TITLE_PATTERN = /(manager|founder|distiller|blender|master|maker)$/;
 const SENTENCE_PART_PATTERN = /( [a-z]+){3}|( [a-z]+){2}$/;
 const AGE_STATEMENT_PATTERN = /aged ?[il]?\d+.*|\d+[ -]*(years?|yo\b)([ -]*old)?/i;
 /** Words that are not distinctive but can start or end a title: "J.W. Dant", "Quarter Cask". */
-const TITLE_START_PATTERN = /^(old|[a-z]\.[a-z]\.)$/;
-const TITLE_END_PATTERN = /^(\d.*|cask|barrel|batch|malts|still)$/;
+const TITLE_START_PATTERN = /^(old|barrel|two|three|four|five|[a-z]\.[a-z]\.)$/;
+const TITLE_END_PATTERN = /^(\d.*|cask|barrel|batch|label|malts|still)$/;
 
-const NUMBER_PATTERN = /^(\d{2,4}|\d\d?\.\d)$/;
+const NUMBER_PATTERN = /^([1-9]\d\d?|(1[6-9]|20)\d\d|\d\d?\.\d)$/;
 const FOUNDING_YEAR_PATTERN = /^1[678]\d\d$/;
 const NUMBER_CAPTION_PATTERN =
   /^\W*(since|.?std?|establ.*|founded|anno|bottled|(bottle|cask|barrel|batch)( ?n.*)?)\W*$/;
@@ -61,11 +61,12 @@ function isSignature(line: LabelLine, lines: readonly LabelLine[]): boolean {
   return [line, ...linesBelow].some(({ text }) => JOB_TITLE_PATTERN.test(text));
 }
 
-/** Returns whether the two lines of `passage` are one capitalized word each, in type of a similar size. */
+/** Returns whether the two lines of `passage` are two capitalized words, in type of a similar size. */
 function isSplitTitle({ lines }: Passage): boolean {
   const sizes = lines.map(({ prominence }) => prominence);
   return (
     lines.every(({ source }) => /^[A-Z][A-Za-z'’]{2,}$/.test(source.text)) &&
+    lines[0]?.text !== lines[1]?.text &&
     Math.min(...sizes) >= Math.max(...sizes) * MIN_SPLIT_TITLE_SIZE_RATIO
   );
 }

@@ -32,7 +32,7 @@ const MIN_SIZES: Record<TitleKind, number> = {
 /** The rest of the line, relative to the length of the listed title. */
 const MAX_OTHER_TEXT_RATIO = 2;
 /** The text around a listed title in a credit, a web address or a description of the cask. */
-const DESCRIPTION_PREFIX_PATTERN = /(\bby|\bin|\bnew|with|www)\W*$|aged ?i|matured/;
+const DESCRIPTION_PREFIX_PATTERN = /(\bby|\bin|\bnew|with|www)\W*$|aged ?i|matured|,/;
 const DESCRIPTION_SUFFIX_PATTERN = /ltd|\.com|^ ?(casks|barrels|staves|cask ?matured)/;
 
 function getMedianProminence(lines: readonly LabelLine[]): number {

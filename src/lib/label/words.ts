@@ -62,10 +62,14 @@ function correctWord(token: string): string | undefined {
   );
 }
 
-/** Corrects a misread known word, alone or joined to the end of another. */
+/** Corrects a misread known word, or a misread or clipped one joined to the end of another. */
 function correctToken(token: string): string[] {
-  const firstWord = CORRECTIONS.find((word) => token.startsWith(word));
-  const secondWord = firstWord && correctWord(token.slice(firstWord.length));
+  const [firstWord] = CORRECTIONS.filter((word) => token.startsWith(word)).sort(
+    (first, second) => second.length - first.length,
+  );
+  const rest = token.slice(firstWord?.length);
+  const secondWord =
+    firstWord && (correctWord(rest) ?? CORRECTIONS.find((word) => word.slice(0, -1) === rest));
   return firstWord && secondWord ? [firstWord, secondWord] : [correctWord(token) ?? token];
 }
 
@@ -80,7 +84,7 @@ function splitToken(token: string): string[] {
 /** Splits `text` into lower-case words. Known words are separated if joined, and corrected. */
 export function splitWords(text: string): string[] {
   const tokens = text
-    .replace(/(?<=[a-z]{4})(?=[A-Z][a-z]{2})/g, " ") // "HeronPoint"
+    .replace(/(?<=[a-z]{4})(?=[A-Z][a-z]{2})|(?<=\bThe)(?=[A-Z])/g, " ") // "HeronPoint"
     .toLowerCase()
     .replace(/(?<=[a-z])0(?=[a-z])/g, "o") // "HER0N"
     .replace(/(?<=[a-z])1(?=[a-z])/g, "i") // "PO1NT"

@@ -14,6 +14,13 @@ describe("name", () => {
     ["TOMATIN|PRIVATESELECTION", "Tomatin Private Selection"],
     ["HERON POINT|SINGLE MALT WHISKY|AGED 5 YEARS", "Heron Point 5"],
     ["MAKER'S MARK|46|BOURBON WHISKY", "Maker's Mark 46"],
+    ["CLENCOYNE|SINGLE MALT", "Glengoyne"],
+    ["CAOL ILA|UNPEATED", "Caol Ila Unpeated"],
+    ["DEANSTON|MADEIRACAS", "Deanston Madeira Cask"],
+    ["HERON POINT|BOURBON|80% YELLOW CORN", "Heron Point"],
+    ["DEANSTON|SEAGRASS|SINGLE MALT|70cl", "Deanston Seagrass"],
+    ["TWO HERONS|SINGLE MALT", "Two Herons"],
+    ["TheHERON|SINGLE MALT", "Heron"],
     ["HERON|POINT|SINGLE MALT", "Heron Point"],
     ["HeronPoint|SINGLE MALT", "Heron Point"],
     ["HER0N POINT|SINGLE MALT", "Heron Point"],
@@ -60,12 +67,16 @@ describe("name", () => {
   it.each([
     ["a misread category", "HIGHLAND SINGLE MALI"],
     ["a clipped generic word", "ORTED"],
+    ["a bottle number", "0412"],
+    ["a health notice", "DRINK RESPONSIBLY"],
+    ["a slogan", "RICH & MELLOW"],
+    ["generic words that resemble a bottler", "SINGLE MALT|CASK SELECTION"],
     ["a place", "TEXAS"],
     ["a date", "Distilled September 2004"],
     ["a short unknown word", "Port Fas"],
     ["a description of the cask", "AGED IN AMERICAN OAK"],
   ])("skips %s below the brand", (_description, text) => {
-    expect(parseLabelValues("BALCONES|70cl", text).name).toBe("Balcones");
+    expect(parseLabelValues("BALCONES|70cl", text, "46%|WHISKY").name).toBe("Balcones");
   });
 
   it.each([
@@ -126,6 +137,7 @@ describe("distillery", () => {
     "EAGLE RARE",
     "SINGLE MALT",
     "SAKURA|WOOD",
+    "eronpoint|Distillery",
   ])("proposes nothing for %s", (text) => {
     expect(parseLabelValues(text).distillery).toBeUndefined();
   });

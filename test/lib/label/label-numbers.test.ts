@@ -42,6 +42,7 @@ describe("age", () => {
     "Our family has made whisky here for 60 years",
     "You must be 21 years old",
     "Aged 6-8 years",
+    "Aged up to 12 years",
     "Batch|12",
     "CHAPTER|TEN",
     "YELLOWSTONE|YEARS OLD",
@@ -69,6 +70,8 @@ describe("strength", () => {
     ["4O% ALC/VOL", 40],
     ["ALC./VOL. 57.15%", 57.15],
     ["463%VOL", 46.3],
+    ["435%V0L", 43.5],
+    ["S4.2%", 54.2],
     ["4396VOL", 43],
     ["ABV: 52", 52],
     ["alc. 55.2", 55.2],
@@ -135,6 +138,8 @@ describe("cask number", () => {
     ["Cask No: W1203A Bottle No: 12", "W1203A"],
     ["Cask Nos 1234 & 1235", "1234 & 1235"],
     ["CASKNO.12AGED10YEARS", "12"],
+    ["BARRELN2051", "2051"],
+    ["Barref No. 88", "88"],
     ["Hogshead 800123", "800123"],
     ["Cask No.|0412", "0412"],
     ["BARREL|#17", "17"],
@@ -173,6 +178,16 @@ describe("cask number", () => {
       ["Bottle No.", 10, 54, 20, 3],
       ["5540", 40, 50, 10, 3],
       ["212", 40, 54, 8, 3],
+    );
+
+    expect(caskNumber).toBe("5540");
+  });
+
+  it("does not take a large age beside its caption", () => {
+    const { caskNumber } = parseLabelValues(
+      ["CASK No.", 10, 50, 16, 2],
+      ["8", 40, 45, 12, 12],
+      ["5540", 10, 53, 10, 2],
     );
 
     expect(caskNumber).toBe("5540");
