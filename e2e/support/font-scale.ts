@@ -47,7 +47,17 @@ function installTextScaling(fontScale: number) {
     styleSheet.disabled = false;
   }
 
-  new MutationObserver(scaleTextElements).observe(document, { childList: true, subtree: true });
+  const observer = new MutationObserver(scaleTextElements);
+  observer.observe(document, { childList: true, subtree: true });
+
+  // FlashList measures a new row before the observer runs, and would keep its unscaled height.
+  const getClientHeight = Object.getOwnPropertyDescriptor(Element.prototype, "clientHeight").get;
+  Object.defineProperty(Element.prototype, "clientHeight", {
+    get() {
+      if (observer.takeRecords().length > 0) scaleTextElements();
+      return getClientHeight.call(this);
+    },
+  });
 }
 
 /** Emulates the system text size in the development bundle. Call it before page.goto. */

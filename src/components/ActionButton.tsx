@@ -58,6 +58,7 @@ export function ActionButton({
       style={[
         styles.button,
         background && [styles.pill, { backgroundColor: colors[background] }],
+        isLargeText && styles.narrowPadding,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   pill: { minHeight: BUTTON_HEIGHT, paddingHorizontal: 20 },
+  narrowPadding: { paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

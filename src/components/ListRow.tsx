@@ -42,7 +42,12 @@ export function ListRow({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.row, isStacked && styles.stacked, isDisabled && styles.disabled]}
+      style={[
+        styles.row,
+        isLargeText && styles.narrowPadding,
+        isStacked && styles.stacked,
+        isDisabled && styles.disabled,
+      ]}
     >
       {icon && !isLargeText && <Icon name={icon} color={isDestructive ? "error" : "primary"} />}
       <View style={isStacked ? styles.stackedText : styles.text}>
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  narrowPadding: { paddingRight: spacing.xs },
   stacked: { flexDirection: "column", alignItems: "flex-start" },
   text: { flex: 1 },
   stackedText: { alignSelf: "stretch" },

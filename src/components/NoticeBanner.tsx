@@ -37,7 +37,11 @@ export function NoticeBanner({ kind, title, message, action }: NoticeBannerProps
   return (
     <View
       role={kind === "error" ? "alert" : undefined}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[
+        styles.banner,
+        isLargeText && styles.narrowPadding,
+        { backgroundColor: colors[background] },
+      ]}
     >
       {!isLargeText && <Icon name={icon} color={content} />}
       <View style={styles.text}>
@@ -61,6 +65,7 @@ export function NoticeBanner({ kind, title, message, action }: NoticeBannerProps
 
 const styles = StyleSheet.create({
   banner: { flexDirection: "row", gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  narrowPadding: { paddingHorizontal: spacing.sm },
   text: { flex: 1, gap: spacing.xs },
   action: { alignSelf: "flex-start", marginLeft: -spacing.sm, marginBottom: -spacing.md },
 });

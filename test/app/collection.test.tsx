@@ -234,6 +234,6 @@ describe("a search", () => {
 
     await pressButton("1 on wishlist");
 
-    expect(screen.getByLabelText("Search your wishlist")).toHaveDisplayValue("lagavulin");
+    expect(screen.getByLabelText("Search your hunt list")).toHaveDisplayValue("lagavulin");
   });
 });

@@ -104,7 +104,7 @@ describe("search", () => {
   it("forgives a typo", async () => {
     await renderWishlist();
 
-    await enterText("Search your wishlist", "springbnak");
+    await enterText("Search your hunt list", "springbnak");
 
     expect(screen.getByText("Springbank 21")).toBeVisible();
     expect(screen.queryByText("George T. Stagg")).toBeNull();

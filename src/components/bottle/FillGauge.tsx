@@ -32,7 +32,7 @@ export function FillGauge({ bottle }: { bottle: Bottle }): ReactNode {
     >
       <AppText variant="headline">{fillText}</AppText>
       <View style={styles.track}>
-        <Animated.View style={widthStyle}>
+        <Animated.View style={[styles.indicator, widthStyle]}>
           <ProgressBar percent={100} />
         </Animated.View>
       </View>
@@ -43,5 +43,6 @@ export function FillGauge({ bottle }: { bottle: Bottle }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   gauge: { gap: 6 },
+  indicator: { overflow: "hidden" },
   track: { borderRadius: radii.badge, backgroundColor: colors.outlineVariant },
 }));

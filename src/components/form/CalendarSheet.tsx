@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Calendar, enGB, registerTranslation } from "react-native-paper-dates";
 
 import { ActionButton } from "@/components/ActionButton";
@@ -7,10 +7,12 @@ import { BottomSheet } from "@/components/overlay/BottomSheet";
 import { useServices } from "@/contexts/services-context";
 import { useSheetController } from "@/hooks/use-sheet-controller";
 import { parseCalendarDate, toCalendarDate } from "@/lib/format/dates";
-import { SCREEN_PADDING, spacing } from "@/styles/tokens";
+import { spacing } from "@/styles/tokens";
 
 const CALENDAR_LOCALE = "en-GB";
 const FIRST_YEAR = 1940;
+/** A shorter screen needs its whole height for a month of six weeks. */
+const MIN_SCREEN_HEIGHT_FOR_TITLE = 700;
 
 registerTranslation(CALENDAR_LOCALE, enGB);
 
@@ -33,6 +35,7 @@ export function CalendarSheet({
 }: CalendarSheetProps): ReactNode {
   const controller = useSheetController(onClose);
   const { getCurrentTime, deviceInfo } = useServices();
+  const { height } = useWindowDimensions();
   const now = getCurrentTime();
 
   function selectDate(date: Date | undefined): void {
@@ -44,6 +47,9 @@ export function CalendarSheet({
     <BottomSheet
       controller={controller}
       title={title}
+      isTitleHidden={height < MIN_SCREEN_HEIGHT_FOR_TITLE}
+      hasOwnScrollView
+      isFullHeight={false}
       footer={
         <View style={styles.actions}>
           <ActionButton
@@ -80,7 +86,7 @@ export function CalendarSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 410, marginHorizontal: -SCREEN_PADDING, marginVertical: -spacing.md },
+  calendar: { height: 410, flexShrink: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   action: { flexGrow: 1 },
 });

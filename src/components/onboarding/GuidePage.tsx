@@ -17,10 +17,14 @@ type GuidePageProps = { step: GuideStep; stepIndex: number };
 export function GuidePage({ step, stepIndex }: GuidePageProps): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const panelHeight = height * (useIsLargeText() ? 0.22 : 0.46);
+  const isLargeText = useIsLargeText();
+  const panelHeight = height * (isLargeText ? 0.22 : 0.46);
   const scale = Math.min(panelHeight, width - 2 * spacing.xl) / CANVAS_SIZE;
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.page, isLargeText && styles.narrowPadding]}
+    >
       <View aria-hidden style={[styles.panel, { height: panelHeight }]}>
         <GlowBackground />
         <View style={[styles.canvas, { transform: [{ scale }] }]}>
@@ -40,6 +44,7 @@ export function GuidePage({ step, stepIndex }: GuidePageProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   page: { gap: spacing.xs, paddingHorizontal: spacing.xl },
+  narrowPadding: { paddingHorizontal: spacing.lg },
   panel: {
     alignItems: "center",
     justifyContent: "center",

@@ -30,8 +30,10 @@ type BottomSheetProps = PropsWithChildren<{
   isTitleHidden?: boolean;
   /** Stays below the scrolling content, above the keyboard. */
   footer?: ReactNode;
-  /** Fills the screen's height and leaves scrolling to the child, such as a FlashList. */
+  /** Leaves scrolling to the child, such as a FlashList. */
   hasOwnScrollView?: boolean;
+  /** By default, a sheet fills the screen's height if its child scrolls. */
+  isFullHeight?: boolean;
   /** Called before a swipe, the backdrop or Back closes the sheet. False keeps it open. */
   confirmDismissal?: () => Promise<boolean>;
 }>;
@@ -43,6 +45,7 @@ export function BottomSheet({
   isTitleHidden = false,
   footer,
   hasOwnScrollView = false,
+  isFullHeight = hasOwnScrollView,
   confirmDismissal,
   children,
 }: BottomSheetProps): ReactNode {
@@ -100,7 +103,7 @@ export function BottomSheet({
           onLayout={({ nativeEvent }) => sheetHeight.set(nativeEvent.layout.height)}
           style={[
             styles.sheet,
-            hasOwnScrollView && styles.fullHeight,
+            isFullHeight && styles.fullHeight,
             isClosing && styles.inert,
             { paddingBottom: isKeyboardVisible ? 0 : insets.bottom },
             slideStyle,

@@ -53,7 +53,11 @@ export function ToastView({ position }: { position: "top" | "bottom" }): ReactNo
       testID="toast"
       style={[styles.toast, !isLargeText && styles.row, !action && styles.inert, offset]}
     >
-      <AppText color="inverseOnSurface" style={styles.message}>
+      <AppText
+        variant={isLargeText ? "secondary" : "body"}
+        color="inverseOnSurface"
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 
+import { AmountField } from "@/components/form/AmountField";
 import { CalendarDateField } from "@/components/form/CalendarDateField";
 import { FieldRow } from "@/components/form/FieldRow";
-import { TextBox } from "@/components/form/TextBox";
 import { useServices } from "@/contexts/services-context";
 import type { EditorForm } from "@/hooks/use-editor-form";
-import { useFieldState } from "@/hooks/use-form-field";
 import type { WishItemFormValues } from "@/lib/fields/wish-item-form";
 import { toCalendarDate } from "@/lib/format/dates";
 
@@ -13,7 +12,6 @@ type LastSeenFieldsProps = { form: EditorForm<WishItemFormValues>; storedDate: s
 
 /** A price and its date. Typing a price dates it today, unless the user has picked a new date. */
 export function LastSeenFields({ form, storedDate }: LastSeenFieldsProps): ReactNode {
-  const priceState = useFieldState({ form, name: "lastSeenPrice" });
   const { getCurrentTime } = useServices();
 
   function setPrice(lastSeenPrice: string): void {
@@ -25,7 +23,13 @@ export function LastSeenFields({ form, storedDate }: LastSeenFieldsProps): React
 
   return (
     <FieldRow form={form} names={["lastSeenPrice", "lastSeenAt"]}>
-      <TextBox {...priceState} label="Last seen price" kind="decimal" onChange={setPrice} />
+      <AmountField
+        form={form}
+        amountName="lastSeenPrice"
+        currencyName="currency"
+        label="Last seen price"
+        onChange={setPrice}
+      />
       <CalendarDateField form={form} name="lastSeenAt" label="Seen on" isClearable />
     </FieldRow>
   );

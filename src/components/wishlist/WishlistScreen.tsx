@@ -54,7 +54,7 @@ export function WishlistScreen(): ReactNode {
             <TabHeader title="Wishlist">
               <IconActionButton icon="plus" label="Add to wishlist" onPress={openNewItem} />
             </TabHeader>
-            <SearchInput label="Search your wishlist" value={query} onChange={setQuery} />
+            <SearchInput label="Search your hunt list" value={query} onChange={setQuery} />
           </View>
         }
         ListEmptyComponent={

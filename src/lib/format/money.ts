@@ -46,3 +46,15 @@ function formatWithDigits(money: Money, locale: string, fractionDigits: number):
   }
   return numberFormat.format(money.amount);
 }
+
+/** Removes the code or symbol of `currency` from a typed amount: "£60" becomes "60" for GBP. */
+export function removeCurrencySymbol(text: string, currency: string, locale: string): string {
+  const typedSymbol = text.replace(/[\d\s.,'’]/g, "");
+  if (typedSymbol === "") return text;
+  const symbol = formatMoney({ amount: 0, currency }, locale).replace(/[\d\s]/g, "");
+  // "US$" is also written as "$".
+  const spellings = [currency, symbol.toUpperCase(), symbol.replace(/^[A-Z]+/, "")];
+  return spellings.includes(typedSymbol.toUpperCase())
+    ? text.replace(typedSymbol, "").trim()
+    : text;
+}

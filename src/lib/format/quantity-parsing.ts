@@ -1,13 +1,16 @@
 import type { StrengthUnit } from "@/lib/schemas/settings";
 
 import { type DecimalMark, parseDecimal, roundToDigits } from "./decimal";
-import { ML_PER_US_FLUID_OUNCE, PROOF_PER_ABV } from "./units";
+import { ML_PER_US_FLUID_OUNCE, PROOF_PER_ABV, BRITISH_PROOF_PER_ABV } from "./units";
 
 export type Quantity = { value: number; unit: string };
 export type SizeUnit = "ml" | "cl" | "l" | "oz";
 
 const QUANTITY_PATTERN =
   /^([^\d.,+−-]*)([+−-]?[.,]?\d(?:[\d.,\s'’]*\d)?[.,]?(?:[eE][+-]?\d+)?)(\D*)$/;
+
+/** A lower figure with a degree sign, such as "70° proof", is on the old British scale. */
+const MIN_US_WHISKEY_PROOF = 80;
 
 const SIZE_UNITS: readonly { pattern: RegExp; factorMl: number }[] = [
   { pattern: /^(ml|millilit(er|re)s?)$/, factorMl: 1 },
@@ -48,6 +51,9 @@ export function parseStrengthAbv(
   const quantity = parseQuantity(text, decimalMark);
   if (!quantity) return null;
   const unit = quantity.unit || defaultUnit;
+  if (unit === "°proof" && quantity.value < MIN_US_WHISKEY_PROOF) {
+    return roundToDigits(quantity.value / BRITISH_PROOF_PER_ABV, 1);
+  }
   if (/^°?(proof|pf)$/.test(unit)) return roundToDigits(quantity.value / PROOF_PER_ABV, 4);
   return /^(%|abv|alc|vol|\/)+$/.test(unit) ? quantity.value : null;
 }

@@ -4,6 +4,7 @@ import { roundToDigits } from "./decimal";
 
 export const ML_PER_US_FLUID_OUNCE = 29.5735;
 export const PROOF_PER_ABV = 2;
+export const BRITISH_PROOF_PER_ABV = 1.75;
 
 /** Converts `volume` in `unit` to whole ml. */
 export function convertToMl(volume: number, unit: VolumeUnit): number {

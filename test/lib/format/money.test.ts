@@ -1,4 +1,4 @@
-import { formatExactMoney, formatMoney } from "@/lib/format/money";
+import { formatExactMoney, formatMoney, removeCurrencySymbol } from "@/lib/format/money";
 
 it.each([
   [1284, "GBP", "£1,284"],
@@ -13,4 +13,14 @@ it.each([
   ["JPY", "¥72"],
 ])("formats an exact amount with the digits of %s", (currency, expectedText) => {
   expect(formatExactMoney({ amount: 72, currency }, "en-US")).toBe(expectedText);
+});
+
+it.each([
+  ["£60", "GBP", "60"],
+  ["59,90 €", "EUR", "59,90"],
+  ["$1,200", "USD", "1,200"],
+  ["chf 80", "CHF", "80"],
+  ["€60", "GBP", "€60"],
+])("cleans %s, typed as %s, to %s", (text, currency, expectedText) => {
+  expect(removeCurrencySymbol(text, currency, "en-GB")).toBe(expectedText);
 });
