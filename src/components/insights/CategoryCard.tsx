@@ -61,7 +61,7 @@ export function CategoryCard({ activeBottles, currency }: CategoryCardProps): Re
               key={criterion.label}
               criterion={criterion}
               bottleCount={bottleCount}
-              amountText={value ? formatMoney(value) : currency && "–"}
+              amountText={value && formatMoney(value)}
               swatchColor={color}
             />
           ))}

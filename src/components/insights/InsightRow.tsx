@@ -52,7 +52,9 @@ export function InsightRow({
               {countText}
             </AppText>
           </View>
-          {amountText !== undefined && (
+          {amountText === undefined ? (
+            <AppText variant="secondary">–</AppText>
+          ) : (
             <AmountText variant="secondaryStrong" color={amountColor}>
               {amountText}
             </AmountText>

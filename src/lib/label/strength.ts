@@ -1,11 +1,10 @@
 import { roundToDigits } from "@/lib/format/decimal";
-import { PROOF_PER_ABV } from "@/lib/format/units";
+import { BRITISH_PROOF_PER_ABV, PROOF_PER_ABV } from "@/lib/format/units";
 import { bottleDetailsSchema } from "@/lib/schemas/bottle";
 
 import { type Finding, type LabelLine, type ScoredFinding, sortByScore } from "./label-lines";
 import { findCaptionedValues, findNeighbors } from "./neighbors";
 
-const BRITISH_PROOF_PER_ABV = 1.75;
 const MIN_WHISKEY_ABV = 40;
 
 const SCORES = { alcoholPercentage: 3, barePercentage: 2, proof: 1 };
