@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { getButton } from "../support/interactions";
 import { testScreenState } from "../support/screen-state";
 
@@ -16,8 +18,8 @@ for (const [stepIndex, stateName] of GUIDE_STATES.entries()) {
     url: "/getting-started?sample=0",
     prepare: async (page) => {
       for (let index = 0; index < stepIndex; index += 1) await getButton(page, "Next").click();
-      // Hovering waits until the carousel has stopped moving.
-      await page.getByText(`Step ${stepIndex + 1} of 5`).hover();
+      // The whole line is in view only once the carousel has stopped moving.
+      await expect(page.getByText(`Step ${stepIndex + 1} of 5`)).toBeInViewport({ ratio: 0.99 });
     },
     mainAction: /^(Next|Done)$/,
   });

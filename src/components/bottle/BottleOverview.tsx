@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { useServices } from "@/contexts/services-context";
@@ -7,20 +7,37 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { formatDatedStatus } from "@/lib/format/bottle-text";
 import { joinDetails } from "@/lib/format/text";
 import type { Bottle } from "@/lib/schemas/bottle";
-import { spacing } from "@/styles/tokens";
+import { SCREEN_PADDING, spacing } from "@/styles/tokens";
+import { textStyles } from "@/styles/typography";
 
-import { BottlePortrait } from "./BottlePortrait";
+import { BottlePortrait, PORTRAIT_WIDTH } from "./BottlePortrait";
 import { FillGauge } from "./FillGauge";
 import { StatusBadge } from "./StatusBadge";
 
 const MAX_SHORT_NAME_LENGTH = 28;
+const SHORT_NAME_FONT_SIZE = 26;
+const COLUMN_GAP = 20;
+/** The mean width of a letter in a name, as a fraction of the font size. */
+const LETTER_WIDTH_RATIO = 0.61;
+
+/** Returns the largest font size at which no word of `name` breaks beside the portrait. */
+function useMaxNameFontSize(name: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = width - 2 * SCREEN_PADDING - PORTRAIT_WIDTH - COLUMN_GAP;
+  const maxWordLength = Math.max(...name.split(/[\s-]/).map((word) => word.length));
+  return columnWidth / (maxWordLength * LETTER_WIDTH_RATIO * fontScale);
+}
 
 /** The top of the bottle screen: picture, name, status and fill. */
 export function BottleOverview({ bottle }: { bottle: Bottle }): ReactNode {
-  const isStacked = useIsLargeText();
+  const maxNameFontSize = useMaxNameFontSize(bottle.name);
+  const isStacked = useIsLargeText() || maxNameFontSize < textStyles.title.fontSize;
   const { getCurrentTime } = useServices();
   const origin = joinDetails([bottle.distillery, bottle.region]);
-  const isShortName = !isStacked && bottle.name.length <= MAX_SHORT_NAME_LENGTH;
+  const isShortName =
+    !isStacked &&
+    maxNameFontSize >= SHORT_NAME_FONT_SIZE &&
+    bottle.name.length <= MAX_SHORT_NAME_LENGTH;
   return (
     <View style={[styles.overview, !isStacked && styles.row]}>
       <BottlePortrait bottle={bottle} />
@@ -42,11 +59,11 @@ export function BottleOverview({ bottle }: { bottle: Bottle }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: 20, marginBottom: spacing.xs },
+  overview: { gap: COLUMN_GAP, marginBottom: spacing.xs },
   row: { flexDirection: "row" },
   summary: { justifyContent: "space-between", gap: spacing.md },
   rowSummary: { flex: 1 },
   identity: { gap: 2 },
-  shortName: { fontSize: 26, lineHeight: 32 },
+  shortName: { fontSize: SHORT_NAME_FONT_SIZE, lineHeight: 32 },
   status: { alignItems: "flex-start", marginTop: spacing.xs },
 });

@@ -13,6 +13,8 @@ import type { Bottle } from "@/lib/schemas/bottle";
 import { createThemedStyles } from "@/styles/theme";
 import { radii } from "@/styles/tokens";
 
+export const PORTRAIT_WIDTH = 128;
+
 /** The primary photo, which opens the viewer, or the bottle's drawing if it has none. */
 export function BottlePortrait({ bottle }: { bottle: Bottle }): ReactNode {
   const styles = useStyles();
@@ -47,7 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
   frame: {
     alignItems: "center",
     justifyContent: "center",
-    minWidth: 128,
+    minWidth: PORTRAIT_WIDTH,
     height: 230,
     overflow: "hidden",
     borderRadius: radii.card,

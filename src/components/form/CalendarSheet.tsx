@@ -12,7 +12,7 @@ import { spacing } from "@/styles/tokens";
 const CALENDAR_LOCALE = "en-GB";
 const FIRST_YEAR = 1940;
 /** A shorter screen needs its whole height for a month of six weeks. */
-const MIN_SCREEN_HEIGHT_FOR_TITLE = 700;
+const MIN_SCREEN_HEIGHT_FOR_TITLE = 660;
 
 registerTranslation(CALENDAR_LOCALE, enGB);
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AmountText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { ChipRow } from "@/components/ChipRow";
 import { TextInputField } from "@/components/form/TextInputField";
@@ -47,9 +48,7 @@ export function ReportFields({ form, bottles }: ReportFieldsProps): ReactNode {
               <AppText color="onSurfaceVariant">
                 {joinDetails([total.currency, formatCount(total.bottleCount, "bottle")])}
               </AppText>
-              <AppText variant="title" style={styles.amount}>
-                {formatMoney(total)}
-              </AppText>
+              <AmountText variant="title">{formatMoney(total)}</AmountText>
             </View>
           ))}
         </View>
@@ -76,5 +75,4 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.md,
   },
-  amount: { maxWidth: "100%" },
 });

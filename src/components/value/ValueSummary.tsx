@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AmountText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { useFormatters } from "@/hooks/use-formatters";
 import { sortNewestFirst } from "@/lib/domain/chronology";
@@ -24,7 +25,7 @@ export function ValueSummary({ bottle, latestValue }: ValueSummaryProps): ReactN
   return (
     <View style={styles.summary}>
       <View style={styles.figures}>
-        <AppText variant="title">{formatMoney(latestValue)}</AppText>
+        <AmountText variant="title">{formatMoney(latestValue)}</AmountText>
         {gain && pricePaid && gain.amount !== 0 && (
           <AppText variant="secondary">
             <AppText variant="secondaryStrong" color={gain.amount > 0 ? "success" : "tertiary"}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AmountText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { useServices } from "@/contexts/services-context";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -18,9 +19,7 @@ export function WishItemPrices({ item }: { item: WishItem }): ReactNode {
     return (
       <View style={styles.price}>
         <AppText variant="overline">{label}</AppText>
-        <AppText variant="title" style={styles.amount}>
-          {formatMoney({ amount, currency })}
-        </AppText>
+        <AmountText variant="title">{formatMoney({ amount, currency })}</AmountText>
       </View>
     );
   }
@@ -39,5 +38,4 @@ export function WishItemPrices({ item }: { item: WishItem }): ReactNode {
 const styles = StyleSheet.create({
   prices: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg, rowGap: spacing.sm },
   price: { minWidth: 60, maxWidth: "100%" },
-  amount: { fontSize: 20, lineHeight: 26 },
 });
