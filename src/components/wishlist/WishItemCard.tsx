@@ -23,12 +23,14 @@ import { getDeletionConfirmation } from "./deletion-confirmation";
 import { WishItemPrices } from "./WishItemPrices";
 import { WishItemSummary } from "./WishItemSummary";
 
+const MAX_PRICE_BESIDE_BUTTON = 99_999;
 /** The width that the prices leave free for the "Got it" button, which lies over the card. */
 const BUTTON_CLEARANCE = 100;
 
 export function WishItemCard({ item }: { item: WishItem }): ReactNode {
   const styles = useStyles();
-  const isStacked = useIsLargeText();
+  const highestPrice = Math.max(item.targetPrice ?? 0, item.lastSeenPrice ?? 0);
+  const isStacked = useIsLargeText() || highestPrice > MAX_PRICE_BESIDE_BUTTON;
   const commitChange = useCommitChange();
   const { requestConfirmation } = usePrompts();
 
