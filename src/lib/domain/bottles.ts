@@ -1,4 +1,4 @@
-import { toCalendarDate, toTimestamp } from "@/lib/format/dates";
+import { getCalendarDate, toCalendarDate, toTimestamp } from "@/lib/format/dates";
 import type { Bottle, BottleDetails } from "@/lib/schemas/bottle";
 import type { Photo, Purchase } from "@/lib/schemas/bottle-records";
 import type { Catalog } from "@/lib/schemas/catalog";
@@ -106,16 +106,35 @@ export function editBottle(bottleId: string, input: Partial<NewBottleInput>): Ca
   });
 }
 
+/** Returns the newest dram's calendar date, or undefined unless a dram emptied the bottle. */
+function findEmptiedDate(bottle: Bottle): string | undefined {
+  const drams = bottle.drams.filter((dram) => !dram.undone);
+  if (drams.at(-1)?.fillAfter !== 0) return undefined;
+  const dates = drams.map((dram) => getCalendarDate(dram.at));
+  return dates.sort().at(-1);
+}
+
 /** Marks an empty bottle finished. It changes nothing if an undo has refilled the bottle. */
 export function finishBottle(bottleId: string): CatalogChange {
-  return (catalog, context) =>
-    findBottle(catalog, bottleId)?.fillPercent === 0
-      ? editBottle(bottleId, { status: "finished" })(catalog, context)
-      : catalog;
+  return (catalog, context) => {
+    const bottle = findBottle(catalog, bottleId);
+    if (bottle?.fillPercent !== 0) return catalog;
+    const finishedAt = findEmptiedDate(bottle);
+    return editBottle(bottleId, { status: "finished", finishedAt })(catalog, context);
+  };
 }
 
 export function moveBottles(bottleIds: readonly string[], location?: string): CatalogChange {
   return updateBottles(bottleIds, (bottle) => ({ ...bottle, location }));
+}
+
+/** Undoes a move: gives each bottle the location that it has in `previousBottles`. */
+export function restoreLocations(previousBottles: readonly Bottle[]): CatalogChange {
+  const locationsById = new Map(previousBottles.map(({ id, location }) => [id, location]));
+  return updateBottles([...locationsById.keys()], (bottle) => ({
+    ...bottle,
+    location: locationsById.get(bottle.id),
+  }));
 }
 
 /** Removes the bottles with all their records. The repository then deletes their files. */

@@ -1,4 +1,9 @@
-import { replaceCalendarDate, toCalendarDate, toTimestamp } from "@/lib/format/dates";
+import {
+  getCalendarDate,
+  replaceCalendarDate,
+  toCalendarDate,
+  toTimestamp,
+} from "@/lib/format/dates";
 import type { Bottle } from "@/lib/schemas/bottle";
 import type { Dram } from "@/lib/schemas/bottle-records";
 
@@ -47,6 +52,7 @@ export function logDram(bottleId: string, input: DramInput): CatalogChange {
       );
     }
 
+    const isBeforeOpening = bottle.openedAt !== undefined && date < bottle.openedAt;
     const dram: Dram = {
       id: createId(),
       pouredMl,
@@ -54,6 +60,7 @@ export function logDram(bottleId: string, input: DramInput): CatalogChange {
       fillBefore: bottle.fillPercent,
       fillAfter: calculateFillAfter({ fillBefore: bottle.fillPercent, pouredMl, sizeMl }),
       statusBefore: bottle.status,
+      openedAtBefore: isBeforeOpening ? bottle.openedAt : undefined,
       sizeMl,
       undone: false,
     };
@@ -61,7 +68,7 @@ export function logDram(bottleId: string, input: DramInput): CatalogChange {
       ...bottle,
       sizeMl,
       status: "open",
-      openedAt: bottle.status === "sealed" ? date : bottle.openedAt,
+      openedAt: bottle.status === "sealed" || isBeforeOpening ? date : bottle.openedAt,
       fillPercent: dram.fillAfter,
       drams: [...bottle.drams, dram],
       journalEntries: note
@@ -79,6 +86,12 @@ export function findUndoableDram(bottle: Bottle): Dram | undefined {
   return isUnedited ? latestDram : undefined;
 }
 
+function getOpenedAtAfterUndo({ openedAt }: Bottle, dram: Dram): string | undefined {
+  if (dram.statusBefore === "sealed") return undefined;
+  // An openedAt that differs from the dram's date was not set by the dram, or was edited since.
+  return openedAt === getCalendarDate(dram.at) ? (dram.openedAtBefore ?? openedAt) : openedAt;
+}
+
 /** Reverses a dram. It is allowed even when it reopens a bottle beyond the free limit. */
 export function undoDram(bottleId: string, dramId: string): CatalogChange {
   return updateBottlesUnchecked([bottleId], (bottle) => {
@@ -93,7 +106,7 @@ export function undoDram(bottleId: string, dramId: string): CatalogChange {
       ...bottle,
       fillPercent: undoableDram.fillBefore,
       status: undoableDram.statusBefore,
-      openedAt: undoableDram.statusBefore === "sealed" ? undefined : bottle.openedAt,
+      openedAt: getOpenedAtAfterUndo(bottle, undoableDram),
       finishedAt: undefined,
       drams: bottle.drams.map((dram) => (dram.id === dramId ? { ...dram, undone: true } : dram)),
       journalEntries: bottle.journalEntries.filter((entry) => entry.dramId !== dramId),

@@ -59,6 +59,8 @@ export const dramSchema = z.object({
   fillBefore: fillPercentSchema,
   fillAfter: fillPercentSchema,
   statusBefore: z.enum(SEAL_STATUSES),
+  /** The bottle's `openedAt`, if this dram replaced it with its own earlier date. */
+  openedAtBefore: calendarDateSchema.optional(),
   /** The bottle's size at the time of the pour. Undo compares it to detect an edit. */
   sizeMl: sizeMlSchema,
   undone: z.boolean(),

@@ -8,6 +8,9 @@ const pourDram = (pouredMl, input = {}) => logDram(BOTTLE_ID, { pouredMl, ...inp
 const undoDramAt = (index) => (catalog, context) =>
   undoDram(BOTTLE_ID, catalog.bottles[0].drams.at(index).id)(catalog, context);
 
+const openedInJanuary = { status: "open", openedAt: "2027-01-05" };
+const pourInDecember = pourDram(30, { date: "2026-12-24" });
+
 describe("logDram", () => {
   it("reaches exactly 0 after fourteen 50 ml drams from 700 ml", () => {
     const bottle = applyToBottle({ sizeMl: 700 }, ...Array(14).fill(pourDram(50)));
@@ -44,6 +47,18 @@ describe("logDram", () => {
     });
   });
 
+  it("moves the opening date back to an earlier dram", () => {
+    expect(applyToBottle(openedInJanuary, pourInDecember).openedAt).toBe("2026-12-24");
+  });
+
+  it("keeps the opening date for a later dram", () => {
+    expect(applyToBottle(openedInJanuary, pourDram(30)).openedAt).toBe("2027-01-05");
+  });
+
+  it("invents no opening date for a bottle that was already open", () => {
+    expect(applyToBottle({ status: "open" }, pourInDecember).openedAt).toBeUndefined();
+  });
+
   it("links a note to its dram", () => {
     const { drams, journalEntries } = applyToBottle({}, pourDram(30, { note: "Smoky" }));
 
@@ -68,7 +83,47 @@ describe("logDram", () => {
   });
 });
 
+describe("finishBottle", () => {
+  it("dates the finish on the day of a backdated last dram", () => {
+    const lastDram = pourDram(700, { date: "2026-12-31" });
+
+    expect(applyToBottle({}, lastDram, finishBottle(BOTTLE_ID)).finishedAt).toBe("2026-12-31");
+  });
+
+  it("never dates the finish before another dram", () => {
+    const drams = [pourDram(670, { date: "2027-01-02" }), pourInDecember];
+
+    expect(applyToBottle({}, ...drams, finishBottle(BOTTLE_ID)).finishedAt).toBe("2027-01-02");
+  });
+
+  it("dates the finish today when an edit emptied the bottle", () => {
+    const changes = [pourInDecember, editBottle(BOTTLE_ID, { fillPercent: 0 })];
+
+    expect(applyToBottle({}, ...changes, finishBottle(BOTTLE_ID)).finishedAt).toBe("2027-01-09");
+  });
+});
+
 describe("undoDram", () => {
+  it("restores the opening date after drams on any dates", () => {
+    const dateArbitrary = fc.integer({ min: 1, max: 9 }).map((day) => `2027-01-0${day}`);
+    fc.assert(
+      fc.property(fc.array(dateArbitrary, { maxLength: 6 }), (dates) => {
+        const drams = dates.map((date) => pourDram(30, { date }));
+        const undos = dates.map((_, index) => undoDramAt(index)).reverse();
+
+        expect(applyToBottle(openedInJanuary, ...drams, ...undos).openedAt).toBe("2027-01-05");
+      }),
+    );
+  });
+
+  it("keeps an opening date that was edited after the dram", () => {
+    const edit = editBottle(BOTTLE_ID, { openedAt: "2026-11-01" });
+
+    const bottle = applyToBottle(openedInJanuary, pourInDecember, edit, undoDramAt(-1));
+
+    expect(bottle.openedAt).toBe("2026-11-01");
+  });
+
   it("restores the exact fill and status", () => {
     const stateArbitrary = fc.record({
       status: fc.constantFrom("sealed", "open"),
