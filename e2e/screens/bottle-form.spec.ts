@@ -32,6 +32,15 @@ testScreenState("bottle-form-suggestions", {
   mainAction: "Save bottle",
 });
 
+testScreenState("bottle-form-copy", {
+  url: ADD_BOTTLE_URL,
+  prepare: async (page) => {
+    await getTextBox(page, "Name").fill("Spr");
+    await getButton(page, "Copy Springbank 15").scrollIntoViewIfNeeded();
+  },
+  mainAction: "Save bottle",
+});
+
 testScreenState("bottle-form-more-details", {
   url: ADD_BOTTLE_URL,
   prepare: async (page) => {

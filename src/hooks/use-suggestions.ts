@@ -1,7 +1,7 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import type { BottleFormValues } from "@/lib/fields/bottle-form";
-import { completeOrigin, type SuggestedField } from "@/lib/fields/bottle-form-suggestions";
+import { findOrigin, type SuggestedField } from "@/lib/fields/bottle-form-suggestions";
 
 import { useBottles } from "./use-catalog";
 import type { EditorForm } from "./use-editor-form";
@@ -16,9 +16,17 @@ export type SuggestionController = {
 export function useSuggestions(form: EditorForm<BottleFormValues>): SuggestionController {
   const bottles = useBottles();
   const [lastFocus, setLastFocus] = useState<{ field: SuggestedField; initialText: string }>();
+  const filledOriginRef = useRef({ region: "", country: "" });
 
+  /** Sets a region or country that is empty, or that was filled for a previous distillery. */
   function fillOrigin(): void {
-    form.setValues(completeOrigin(form.getValues(), bottles));
+    const values = form.getValues();
+    const origin = findOrigin(values.distillery, bottles);
+    for (const field of ["region", "country"] as const) {
+      if (values[field] !== "" && values[field] !== filledOriginRef.current[field]) continue;
+      form.setValues({ [field]: origin[field] });
+      filledOriginRef.current[field] = origin[field];
+    }
   }
 
   return {

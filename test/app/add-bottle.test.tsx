@@ -9,7 +9,7 @@ import {
   createPhotoFixture,
   createValueEntryFixture,
 } from "@test/support/fixtures";
-import { enterText, pressButton } from "@test/support/interactions";
+import { enterText, pressButton, pressToastAction } from "@test/support/interactions";
 import { advanceTime, renderApp } from "@test/support/render-app";
 
 async function renderNamedBottle(options = {}) {
@@ -32,6 +32,15 @@ describe("Add bottle", () => {
 
     expect(await saveBottles(app)).toMatchObject([{ name: "Ardbeg 10", status: "sealed" }]);
     expect(app.getPathname()).toBe("/");
+  });
+
+  it("opens the new bottle from its toast", async () => {
+    const app = await renderNamedBottle({ bottles: [createBottleFixture()] });
+    const newBottle = (await saveBottles(app)).find(({ name }) => name === "Ardbeg 10");
+
+    await pressToastAction("View");
+
+    expect(app.getPathname()).toBe(`/bottles/${newBottle.id}`);
   });
 
   it("shows the error of each invalid field and saves nothing", async () => {
@@ -182,6 +191,20 @@ describe("suggestions", () => {
 
     expect(await saveBottles(app)).toMatchObject([
       { distillery: "Ardbeg", region: "Islay", country: "Scotland" },
+    ]);
+  });
+
+  it("replaces the origin that it filled when another distillery is chosen", async () => {
+    const app = await renderNamedBottle();
+    fireEvent(screen.getByLabelText("Distillery"), "focus");
+    await enterText("Distillery", "ardb");
+    await pressButton("Use Ardbeg");
+
+    await enterText("Distillery", "buff");
+    await pressButton("Use Buffalo Trace");
+
+    expect(await saveBottles(app)).toMatchObject([
+      { region: "Kentucky", country: "United States" },
     ]);
   });
 });

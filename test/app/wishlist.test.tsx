@@ -137,7 +137,14 @@ describe("Got it", () => {
     await pressButton("Save bottle");
 
     expect(await loadCatalog()).toMatchObject({
-      bottles: [{ name: "Springbank 21", distillery: "Springbank", purchase: { price: 295 } }],
+      bottles: [
+        {
+          name: "Springbank 21",
+          distillery: "Springbank",
+          region: "Campbeltown",
+          purchase: { price: 295 },
+        },
+      ],
       wishlist: [stagg],
     });
   });

@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
 
 import { usePrompts } from "@/contexts/prompt-context";
 import { useBottleFormDefaults } from "@/hooks/use-bottle-form-defaults";
-import { useBottle, useCatalog } from "@/hooks/use-catalog";
+import { useBottle, useBottles, useCatalog } from "@/hooks/use-catalog";
 import { useEditorForm } from "@/hooks/use-editor-form";
 import { useSaveBottle } from "@/hooks/use-save-bottle";
 import { type BottleFormValues, createBottleFormSchema } from "@/lib/fields/bottle-form";
@@ -22,22 +22,30 @@ export function AddBottleScreen(): ReactNode {
   const { sourceBottleId, wishItemId } = useLocalSearchParams<AddBottleParams>();
   const sourceBottle = useBottle(sourceBottleId);
   const wishItem = useCatalog(({ wishlist }) => wishlist.find(({ id }) => id === wishItemId));
+  const bottles = useBottles();
   const defaults = useBottleFormDefaults();
   const { saveNewBottles } = useSaveBottle();
   const { showToast } = usePrompts();
 
   function getInitialValues(): BottleFormValues {
     if (sourceBottle) return getDuplicateFormValues(sourceBottle, defaults);
-    return wishItem ? getFormValuesFromWishItem(wishItem, defaults) : getBlankFormValues(defaults);
+    if (wishItem) return getFormValuesFromWishItem(wishItem, bottles, defaults);
+    return getBlankFormValues(defaults);
   }
 
+  const [initialValues] = useState(getInitialValues);
   const form = useEditorForm({
-    initialValues: getInitialValues(),
+    initialValues,
     createSchema: createBottleFormSchema,
     onSave: async (output) => {
       const catalog = await saveNewBottles(output, wishItem?.id);
+      const newBottle = catalog?.bottles.at(-1);
+      if (!newBottle) return null;
       const subject = output.quantity > 1 ? `${output.quantity} bottles` : output.input.name;
-      if (catalog) showToast({ message: `${subject} added` });
+      showToast({
+        message: `${subject} added`,
+        action: { label: "View", onPress: () => router.navigate(`/bottles/${newBottle.id}`) },
+      });
       return catalog;
     },
   });

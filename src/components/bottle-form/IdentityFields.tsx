@@ -9,6 +9,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { BOTTLE_CATEGORIES } from "@/lib/constants/bottle-options";
 
 import type { SuggestingFormProps } from "./bottle-form-props";
+import { NameField } from "./NameField";
 import { getNumberFieldOptions } from "./number-field-options";
 import { SuggestingField } from "./SuggestingField";
 
@@ -17,7 +18,7 @@ export function IdentityFields({ form, suggestions }: SuggestingFormProps): Reac
   const selectedCategory = useFormValue(form, "category");
   return (
     <>
-      <TextInputField form={form} name="name" label="Name" />
+      <NameField form={form} />
       <SuggestingField form={form} suggestions={suggestions} name="distillery" label="Distillery" />
       <ChipRow>
         <RadioChips

@@ -21,8 +21,10 @@ type SuggestionChipsProps = {
 export function SuggestionChips({ field, typedText, onAccept }: SuggestionChipsProps): ReactNode {
   const bottles = useBottles();
   const earlierEntries = useMemo(() => listEarlierEntries(bottles, field), [bottles, field]);
+  // A name stands for a bottle to copy, so it is still offered once it is typed in full.
+  const isCopy = field === "name";
   const texts = findSuggestions(earlierEntries, field, typedText).filter(
-    (text) => text !== typedText,
+    (text) => isCopy || text !== typedText,
   );
   if (texts.length === 0) return null;
 
@@ -32,9 +34,9 @@ export function SuggestionChips({ field, typedText, onAccept }: SuggestionChipsP
         {texts.map((text) => (
           <ChoiceChip
             key={text}
-            label={text}
-            accessibleName={`Use ${text}`}
-            trailingIcon="arrow-top-left"
+            label={isCopy ? `Copy ${text}` : text}
+            accessibleName={isCopy ? undefined : `Use ${text}`}
+            trailingIcon={isCopy ? "content-copy" : "arrow-top-left"}
             onPress={() => onAccept(text)}
           />
         ))}

@@ -18,3 +18,14 @@ export function selectChangedInput(
     .map(([name]) => (PURCHASE_FIELDS.includes(name) ? "purchase" : name));
   return Object.fromEntries(Object.entries(input).filter(([key]) => changedKeys.includes(key)));
 }
+
+/** Returns the part of `newValues` for the fields whose text in `values` is still the prefilled one. */
+export function selectUneditedValues(
+  newValues: BottleFormValues,
+  values: Record<string, string>,
+  prefilledValues: Record<string, string>,
+): Partial<BottleFormValues> {
+  return Object.fromEntries(
+    Object.entries(newValues).filter(([name]) => values[name] === prefilledValues[name]),
+  );
+}

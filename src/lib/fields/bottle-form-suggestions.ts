@@ -6,7 +6,7 @@ import type { BottleFormValues } from "./bottle-form";
 
 const MAX_SUGGESTION_COUNT = 8;
 
-export type SuggestedField = "distillery" | "region" | "location" | "seller" | "caskType";
+export type SuggestedField = "name" | "distillery" | "region" | "location" | "seller" | "caskType";
 
 /** `key` is `text` without case, accents and apostrophes. */
 type Suggestion = { text: string; key: string };
@@ -53,18 +53,24 @@ export function findSuggestions(
   return [...textsByKey.values()];
 }
 
-/** Fills an empty region and country from the user's bottles of the distillery, or else the list. */
-export function completeOrigin(
-  { distillery, region, country }: OriginValues & Pick<BottleFormValues, "distillery">,
-  bottles: readonly Bottle[],
-): OriginValues {
+/** Returns the origin of `distillery` from the user's bottles, or else from the bundled list. */
+export function findOrigin(distillery: string, bottles: readonly Bottle[]): OriginValues {
   const { key } = createSuggestion(distillery);
   const sources = [
     ...bottles.filter((bottle) => bottle.distillery && normalizeText(bottle.distillery) === key),
     ...DISTILLERIES.filter(({ name }) => normalizeText(name) === key),
   ];
   return {
-    region: region || (sources.find((source) => source.region)?.region ?? ""),
-    country: country || (sources.find((source) => source.country)?.country ?? ""),
+    region: sources.find((source) => source.region)?.region ?? "",
+    country: sources.find((source) => source.country)?.country ?? "",
   };
+}
+
+/** Fills an empty region and country with the origin of the distillery. */
+export function completeOrigin(
+  { distillery, region, country }: OriginValues & Pick<BottleFormValues, "distillery">,
+  bottles: readonly Bottle[],
+): OriginValues {
+  const origin = findOrigin(distillery, bottles);
+  return { region: region || origin.region, country: country || origin.country };
 }

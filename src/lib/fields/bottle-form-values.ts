@@ -8,6 +8,7 @@ import type { WishItem } from "@/lib/schemas/wish-item";
 import type { PhotoFiles } from "@/lib/services/photo-picker";
 
 import type { BottleFormValues } from "./bottle-form";
+import { findOrigin } from "./bottle-form-suggestions";
 import { formatNumberInput, formatVolumeInput } from "./field-schemas";
 
 export type BottleFormDefaults = FormatOptions & Pick<Catalog, "settings" | "mediaDirectory">;
@@ -70,13 +71,15 @@ export function getDuplicateFormValues(
 }
 
 export function getFormValuesFromWishItem(
-  { name, distillery, note, lastSeenPrice, currency }: WishItem,
+  { name, distillery = "", note, lastSeenPrice, currency }: WishItem,
+  bottles: readonly Bottle[],
   defaults: BottleFormDefaults,
 ): BottleFormValues {
   return {
     ...getBlankFormValues(defaults),
+    ...findOrigin(distillery, bottles),
     name,
-    distillery: distillery ?? "",
+    distillery,
     notes: note ?? "",
     purchasePrice: formatNumberInput(lastSeenPrice, defaults),
     purchaseCurrency: currency,

@@ -46,6 +46,19 @@ function clearHiddenDates(values: BottleFormValues): BottleFormValues {
   };
 }
 
+/** Reads a year that is not in the future. */
+function createYearField({ getCurrentTime }: FieldOptions): z.ZodType<number | undefined, string> {
+  const yearSchema = bottleDetailsSchema.shape.vintageYear
+    .unwrap()
+    .refine((year) => year <= getCurrentTime().getFullYear(), "The year can't be in the future.");
+  return createOptionalField(yearSchema, Number);
+}
+
+/** Compares two years or two calendar dates. A missing one is in order. */
+function isChronological<TValue extends number | string>(start?: TValue, end?: TValue): boolean {
+  return start === undefined || end === undefined || start <= end;
+}
+
 export function createBottleFormSchema(
   options: FieldOptions,
 ): z.ZodType<BottleFormOutput, BottleFormValues> {
@@ -73,13 +86,21 @@ export function createBottleFormSchema(
       location: lineField,
       country: lineField,
       bottler: lineField,
-      vintageYear: createOptionalField(shape.vintageYear, Number),
-      bottlingYear: createOptionalField(shape.bottlingYear, Number),
+      vintageYear: createYearField(options),
+      bottlingYear: createYearField(options),
       batch: lineField,
       bottleNumber: lineField,
       openedAt: createDateField(options),
       finishedAt: createDateField(options),
       notes: noteField,
+    })
+    .refine(({ vintageYear, bottlingYear }) => isChronological(vintageYear, bottlingYear), {
+      path: ["bottlingYear"],
+      error: "The year bottled can't be before the vintage.",
+    })
+    .refine(({ openedAt, finishedAt }) => isChronological(openedAt, finishedAt), {
+      path: ["finishedAt"],
+      error: "A bottle can't be finished before it was opened.",
     })
     .transform(({ photoPath, thumbnailPath, quantity = 1, ...fields }) => {
       const {

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { createBottleFormSchema } from "@/lib/fields/bottle-form";
-import { selectChangedInput } from "@/lib/fields/bottle-form-changes";
+import { selectChangedInput, selectUneditedValues } from "@/lib/fields/bottle-form-changes";
 import { getBlankFormValues, getBottleFormValues } from "@/lib/fields/bottle-form-values";
 import { createFormOptions } from "@test/support/form-options";
 
@@ -52,6 +52,8 @@ it.each([
   ["purchaseDate", "2027-01-10", "The date can't be in the future."],
   ["quantity", "0", "Quantity must be a whole number from 1 to 99."],
   ["vintageYear", "08", "Enter a four-digit year, such as 2008."],
+  ["vintageYear", "2208", "The year can't be in the future."],
+  ["bottlingYear", "2028", "The year can't be in the future."],
 ])("refuses %s typed as %j", (field, text, expectedMessage) => {
   expect(parseForm({ [field]: text }).error?.issues).toMatchObject([
     { path: [field], message: expectedMessage },
@@ -63,6 +65,26 @@ it.each([
   ["open", "finishedAt"],
 ])("does not validate what status %s hides: %s", (status, field) => {
   expect(parseForm({ status, [field]: "2027-01-10" }).success).toBe(true);
+});
+
+it("refuses a bottling year before the vintage", () => {
+  const { error } = parseForm({ vintageYear: "2008", bottlingYear: "1999" });
+
+  expect(error?.issues).toMatchObject([{ path: ["bottlingYear"] }]);
+});
+
+it("refuses a finishing date before the opening date", () => {
+  const dates = { openedAt: "2026-12-24", finishedAt: "2026-12-23" };
+
+  const { error } = parseForm({ status: "finished", ...dates });
+
+  expect(error?.issues).toMatchObject([{ path: ["finishedAt"] }]);
+});
+
+it("accepts a bottle opened and finished on one day", () => {
+  const dates = { openedAt: "2026-12-24", finishedAt: "2026-12-24" };
+
+  expect(parseForm({ status: "finished", ...dates }).success).toBe(true);
 });
 
 it("states a range in the user's unit", () => {
@@ -105,4 +127,14 @@ it("selects the whole purchase when one of its fields has changed", () => {
   const changes = selectChangedInput(parseForm(values).data.input, values, initialValues);
 
   expect(changes).toEqual({ purchase: { price: 60, currency: "GBP", seller: "Auction" } });
+});
+
+it("replaces a prefilled value, but not a typed one", () => {
+  const prefilledValues = { ...getBlankFormValues(createFormOptions()), age: "10" };
+  const values = { ...prefilledValues, location: "Study" };
+  const newValues = { ...prefilledValues, age: "16", location: "Cellar" };
+
+  const changes = selectUneditedValues(newValues, values, prefilledValues);
+
+  expect({ ...values, ...changes }).toMatchObject({ age: "16", location: "Study" });
 });
