@@ -12,12 +12,14 @@ const WIDTH = 140;
 const HEIGHT = 50;
 const MARKER_RADIUS = 4;
 const LOWEST_VALUE_Y = 32;
+/** The latest value still applies, so its step runs from here to the marker. */
+const LATEST_VALUE_X = 108;
 
 function getChartPoints(entries: readonly ValueEntry[]): [number, number][] {
   const getTime = ({ recordedAt }: ValueEntry): number => parseCalendarDate(recordedAt).getTime();
   const times = entries.map(getTime);
   const amounts = entries.map(({ amount }) => amount);
-  const scaleX = scaleLinear([Math.min(...times), Math.max(...times)], [0, WIDTH - MARKER_RADIUS]);
+  const scaleX = scaleLinear([Math.min(...times), Math.max(...times)], [0, LATEST_VALUE_X]);
   const scaleY = scaleLinear(
     [Math.min(...amounts), Math.max(...amounts)],
     [LOWEST_VALUE_Y, MARKER_RADIUS],
@@ -33,8 +35,9 @@ export function ValueSparkline({ entries }: { entries: readonly ValueEntry[] }):
   const lastPoint = points.at(-1);
   if (!lastPoint || points.every(([x]) => x === lastPoint[0])) return null;
 
-  const areaPath = area().y0(HEIGHT).curve(curveStepAfter)(points) ?? "";
-  const linePath = line().curve(curveStepAfter)(points) ?? "";
+  const markerPoint: [number, number] = [WIDTH - MARKER_RADIUS, lastPoint[1]];
+  const areaPath = area().y0(HEIGHT).curve(curveStepAfter)([...points, markerPoint]) ?? "";
+  const linePath = line().curve(curveStepAfter)([...points, markerPoint]) ?? "";
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
       <AreaGradient id={gradientId} color={fillIndicator} />
@@ -46,7 +49,7 @@ export function ValueSparkline({ entries }: { entries: readonly ValueEntry[] }):
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      <Circle cx={lastPoint[0]} cy={lastPoint[1]} r={MARKER_RADIUS} fill={fillIndicator} />
+      <Circle cx={markerPoint[0]} cy={markerPoint[1]} r={MARKER_RADIUS} fill={fillIndicator} />
     </Svg>
   );
 }
