@@ -4,12 +4,22 @@ import { test } from "../support/fixtures";
 import { getButton, swipeFrom } from "../support/interactions";
 import { SWIPE_SETTLE_MS } from "../support/swipe-timing";
 
-test("a swipe and two taps log a default dram", async ({ page }) => {
+test("a swipe to the right and one tap log a default dram", async ({ page }) => {
+  await page.goto("/?sample=12");
+
+  await swipeFrom(getButton(page, /^Ardbeg/), { deltaX: 150 });
+  await getButton(page, "Pour 30 ml").tap();
+
+  await expect(getButton(page, /^Ardbeg/)).toContainText("58%");
+});
+
+test("a swipe to the left and two taps log a default dram", async ({ page }) => {
   await page.goto("/?sample=12");
 
   await swipeFrom(getButton(page, /^Ardbeg/), { deltaX: -150 });
   await page.waitForTimeout(SWIPE_SETTLE_MS);
-  await page.getByText("Log dram", { exact: true }).first().tap();
+  // The first match is the label that a swipe to the right reveals.
+  await page.getByText("Log dram", { exact: true }).nth(1).tap();
   await getButton(page, "Pour 30 ml").tap();
 
   await expect(getButton(page, /^Ardbeg/)).toContainText("58%");
@@ -20,7 +30,7 @@ test("no swipe, and no tap that closes a swiped row, opens the bottle", async ({
   const row = getButton(page, /^Ardbeg/);
   const getRowOffset = async () => Math.round((await row.boundingBox()).x);
 
-  await swipeFrom(row, { deltaX: 120 });
+  await swipeFrom(row, { deltaX: 40 });
   await swipeFrom(row, { deltaX: -150 });
   await expect.poll(getRowOffset).toBeLessThan(-150);
   await page.touchscreen.tap(100, (await row.boundingBox()).y + 40);

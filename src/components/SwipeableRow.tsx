@@ -2,6 +2,7 @@ import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useRef 
 import { type AccessibilityProps, View } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
+  SwipeDirection,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { createThemedStyles, useColors } from "@/styles/theme";
@@ -12,12 +13,17 @@ import { type Tone, TONE_COLORS } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
+/** Twice the library's default threshold, so that a diagonal scroll does not run the action. */
+const QUICK_ACTION_DISTANCE = 80;
+
 export type RowAction = { label: string; icon: IconName; tone: Tone; onPress: () => void };
 
 type SwipeableRowProps = PropsWithChildren<{
   /** Identifies the record. A recycled row closes when it changes. */
   recordId: string;
   actions: readonly RowAction[];
+  /** One of `actions`, which a swipe to the right runs without a press. */
+  quickAction?: RowAction;
 }>;
 
 /** The one row in the app that is being dragged or is open. */
@@ -49,7 +55,12 @@ export function getAccessibilityActionProps(
 }
 
 /** Reveals `actions` when swiped to the left. The child needs an opaque background. */
-export function SwipeableRow({ recordId, actions, children }: SwipeableRowProps): ReactNode {
+export function SwipeableRow({
+  recordId,
+  actions,
+  quickAction,
+  children,
+}: SwipeableRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -57,16 +68,24 @@ export function SwipeableRow({ recordId, actions, children }: SwipeableRowProps)
   // The gesture is rebuilt whenever one of its callbacks changes identity.
   const handleDragStart = useCallback(() => startSwipe(recordId, swipeableRef.current), [recordId]);
   const handleClose = useCallback(() => endSwipe(recordId), [recordId]);
+  const handleWillOpen = useCallback(
+    (direction: SwipeDirection) => {
+      if (direction !== SwipeDirection.RIGHT) return;
+      swipeableRef.current?.close();
+      quickAction?.onPress();
+    },
+    [quickAction],
+  );
 
   useEffect(() => {
     swipeableRef.current?.reset();
     return () => endSwipe(recordId);
   }, [recordId, isEnabled]);
 
-  function renderActions(): ReactNode {
+  function renderActions(visibleActions: readonly RowAction[]): ReactNode {
     return (
       <View aria-hidden style={styles.actions}>
-        {actions.map(({ label, icon, tone, onPress }) => (
+        {visibleActions.map(({ label, icon, tone, onPress }) => (
           <Touchable
             key={label}
             tabIndex={-1}
@@ -91,9 +110,13 @@ export function SwipeableRow({ recordId, actions, children }: SwipeableRowProps)
       ref={swipeableRef}
       enabled={isEnabled}
       onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableWillOpen={handleWillOpen}
       onSwipeableClose={handleClose}
+      leftThreshold={QUICK_ACTION_DISTANCE}
+      overshootLeft={false}
       overshootRight={false}
-      renderRightActions={renderActions}
+      renderLeftActions={quickAction && (() => renderActions([quickAction]))}
+      renderRightActions={() => renderActions(actions)}
     >
       {children}
     </ReanimatedSwipeable>

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { ROOT_KEY } from "@/lib/database/storage-format";
+import { findBottle } from "@/lib/domain/bottles";
 import { getBottleControl, getListedNames, longPressBottle } from "@test/support/collection";
 import { createBottleFixture, createBottleFixtures } from "@test/support/fixtures";
-import { enterText, pressButton, pressControl } from "@test/support/interactions";
+import { enterText, pressButton, pressControl, pressToastAction } from "@test/support/interactions";
 import { renderApp } from "@test/support/render-app";
 
 async function renderWithTwoSelected(overrides) {
@@ -19,7 +20,7 @@ function trackCommitCount({ keyValueStore }) {
   return () => setItem.mock.calls.filter(([key]) => key === ROOT_KEY).length;
 }
 
-it("moves 50 filtered bottles in four taps and one commit", async () => {
+it("moves 50 filtered bottles in three taps and one commit", async () => {
   const { services, loadCatalog } = await renderApp({
     bottles: [
       ...createBottleFixtures(50, { location: "Garage" }),
@@ -32,13 +33,28 @@ it("moves 50 filtered bottles in four taps and one commit", async () => {
 
   await pressButton("Select all");
   await pressButton("Move");
-  await pressControl("radio", "Cellar");
-  await pressButton("Move 50 bottles");
+  await pressButton("Move to Cellar");
 
   const { bottles } = await loadCatalog();
   expect(bottles.filter(({ location }) => location === "Cellar")).toHaveLength(51);
   expect(screen.getByText("50 bottles moved to Cellar")).toBeVisible();
   expect(getCommitCount()).toBe(1);
+});
+
+it("returns each moved bottle to its own location on Undo", async () => {
+  const bottles = [
+    createBottleFixture({ name: "Bottle 1", location: "Garage" }),
+    createBottleFixture({ name: "Bottle 3" }),
+  ];
+  const { loadCatalog } = await renderWithTwoSelected({ bottles });
+  await pressButton("Move");
+  await enterText("Location", "Cellar");
+  await pressButton("Move 2 bottles");
+
+  await pressToastAction("Undo");
+
+  const catalog = await loadCatalog();
+  expect(bottles.map(({ id }) => findBottle(catalog, id).location)).toEqual(["Garage", undefined]);
 });
 
 it("refuses a move without a location", async () => {

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
+import { MoveSheet } from "@/components/collection/MoveSheet";
 import { IconActionButton } from "@/components/IconActionButton";
 import { navigateBack } from "@/components/navigation/navigate-back";
 import { type MenuItem, MenuSheet } from "@/components/overlay/MenuSheet";
@@ -16,7 +17,7 @@ export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
   const deleteBottles = useDeleteBottles();
   const defaultCurrency = useSetting("defaultCurrency");
   const { showToast } = usePrompts();
-  const [openSheet, setOpenSheet] = useState<"menu" | "archive">();
+  const [openSheet, setOpenSheet] = useState<"menu" | "move" | "archive">();
 
   async function requestDeletion(): Promise<void> {
     const wording = { title: `Delete ${bottle.name}?`, confirmLabel: "Delete bottle" };
@@ -31,6 +32,7 @@ export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
       icon: "content-copy",
       onPress: () => router.navigate(`/bottles/new?sourceBottleId=${bottle.id}`),
     },
+    { title: "Move", icon: "map-marker-outline", onPress: () => setOpenSheet("move") },
     {
       title: bottle.archived ? "Edit archive details" : "Archive",
       icon: "archive-outline",
@@ -48,6 +50,9 @@ export function BottleMenuButton({ bottle }: { bottle: Bottle }): ReactNode {
       />
       {openSheet === "menu" && (
         <MenuSheet title={bottle.name} items={items} onClose={() => setOpenSheet(undefined)} />
+      )}
+      {openSheet === "move" && (
+        <MoveSheet bottles={[bottle]} onClose={() => setOpenSheet(undefined)} />
       )}
       {openSheet === "archive" && (
         <ArchiveSheet

@@ -31,8 +31,10 @@ type BottleRowProps = SelectableBottleProps & {
   onLogDram: (bottle: Bottle) => void;
 };
 
-function getSwipeActions({ bottle, isSelected, onLogDram }: BottleRowProps): RowAction[] {
-  if (isSelected !== undefined) return [];
+type SwipeActions = { actions: RowAction[]; quickAction?: RowAction };
+
+function getSwipeActions({ bottle, isSelected, onLogDram }: BottleRowProps): SwipeActions {
+  if (isSelected !== undefined) return { actions: [] };
   const dramAction: RowAction = {
     label: "Log dram",
     icon: "glass-tulip",
@@ -45,7 +47,9 @@ function getSwipeActions({ bottle, isSelected, onLogDram }: BottleRowProps): Row
     tone: "neutral",
     onPress: () => router.navigate(`/bottles/${bottle.id}/edit`),
   };
-  return canLogDram(bottle) ? [dramAction, editAction] : [editAction];
+  return canLogDram(bottle)
+    ? { actions: [dramAction, editAction], quickAction: dramAction }
+    : { actions: [editAction] };
 }
 
 export const BottleRow = memo(function BottleRow(props: BottleRowProps): ReactNode {
@@ -82,12 +86,12 @@ export const BottleRow = memo(function BottleRow(props: BottleRowProps): ReactNo
   );
 
   return (
-    <SwipeableRow recordId={bottle.id} actions={swipeActions}>
+    <SwipeableRow recordId={bottle.id} {...swipeActions}>
       <View style={[styles.background, isSelected && styles.selected]}>
         <Touchable
           aria-label={spokenParts.filter(Boolean).join(", ")}
           style={styles.row}
-          {...getBottleControlProps(props, swipeActions)}
+          {...getBottleControlProps(props, swipeActions.actions)}
         >
           <View style={styles.columns}>
             <SelectionMark isSelected={isSelected} />

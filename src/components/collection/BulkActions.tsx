@@ -9,12 +9,13 @@ import { useDeleteBottles } from "@/hooks/use-delete-bottles";
 import { useOpenReport } from "@/hooks/use-open-report";
 import { useUnarchiveBottles } from "@/hooks/use-unarchive-bottles";
 import { formatCount } from "@/lib/format/text";
+import type { Bottle } from "@/lib/schemas/bottle";
 
 import { MoveSheet } from "./MoveSheet";
 import { type BulkAction, SelectionBar } from "./SelectionBar";
 
-/** A sheet keeps its own ids, because the selection ends while the sheet is still closing. */
-type OpenSheet = { kind: "move" | "archive"; bottleIds: readonly string[] };
+/** A sheet keeps its own bottles, because the selection ends while the sheet is still closing. */
+type OpenSheet = { kind: "move" | "archive"; bottles: readonly Bottle[] };
 
 /** What can be done with the selected bottles. Each action is one commit. */
 export function BulkActions({ selection }: { selection: BottleSelection }): ReactNode {
@@ -25,7 +26,8 @@ export function BulkActions({ selection }: { selection: BottleSelection }): Reac
   const isFocused = useIsFocused();
   const { showToast } = usePrompts();
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
-  const bottleIds = selection.selectedBottles.map(({ id }) => id);
+  const bottles = selection.selectedBottles;
+  const bottleIds = bottles.map(({ id }) => id);
   const countText = formatCount(bottleIds.length, "bottle");
 
   function completeAction(outcome: string): void {
@@ -34,7 +36,7 @@ export function BulkActions({ selection }: { selection: BottleSelection }): Reac
   }
 
   async function unarchiveSelection(): Promise<void> {
-    if (await requestUnarchive(selection.selectedBottles)) completeAction("unarchived");
+    if (await requestUnarchive(bottles)) completeAction("unarchived");
   }
 
   async function requestDeletion(): Promise<void> {
@@ -46,14 +48,14 @@ export function BulkActions({ selection }: { selection: BottleSelection }): Reac
     {
       title: "Move",
       icon: "map-marker-outline",
-      onPress: () => setOpenSheet({ kind: "move", bottleIds }),
+      onPress: () => setOpenSheet({ kind: "move", bottles }),
     },
-    selection.selectedBottles.some(({ archived }) => archived)
+    bottles.some(({ archived }) => archived)
       ? { title: "Unarchive", icon: "archive-arrow-up-outline", onPress: unarchiveSelection }
       : {
           title: "Archive",
           icon: "archive-outline",
-          onPress: () => setOpenSheet({ kind: "archive", bottleIds }),
+          onPress: () => setOpenSheet({ kind: "archive", bottles }),
         },
     { title: "Report", icon: "file-document-outline", onPress: () => openReport(bottleIds) },
     { title: "Delete", icon: "trash-can-outline", isDestructive: true, onPress: requestDeletion },
@@ -67,14 +69,14 @@ export function BulkActions({ selection }: { selection: BottleSelection }): Reac
       )}
       {openSheet?.kind === "move" && (
         <MoveSheet
-          bottleIds={openSheet.bottleIds}
-          onMoved={(location) => completeAction(`moved to ${location}`)}
+          bottles={openSheet.bottles}
+          onMoved={selection.endSelection}
           onClose={() => setOpenSheet(undefined)}
         />
       )}
       {openSheet?.kind === "archive" && (
         <ArchiveSheet
-          bottleIds={openSheet.bottleIds}
+          bottleIds={openSheet.bottles.map(({ id }) => id)}
           defaultCurrency={defaultCurrency}
           onArchived={() => completeAction("archived")}
           onClose={() => setOpenSheet(undefined)}

@@ -11,7 +11,7 @@ export function GestureHint({ isShelfView }: { isShelfView: boolean }): ReactNod
     <>
       {!isShelfView && <Divider bold />}
       <AppText variant="secondary" isCentered style={styles.hint}>
-        {!isShelfView && "Swipe a bottle left to log a dram or edit it.\n"}
+        {!isShelfView && "Swipe right to log a dram, or left to edit.\n"}
         Touch and hold to select several.
       </AppText>
     </>
