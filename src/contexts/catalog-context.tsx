@@ -17,6 +17,7 @@ import {
 import { CatalogRepository } from "@/lib/database/catalog-repository";
 import { recordDuration } from "@/lib/diagnostics/timing";
 import type { Catalog } from "@/lib/schemas/catalog";
+import type { Services } from "@/lib/services/services";
 
 import { useServices } from "./services-context";
 import { useRequiredContext } from "./use-required-context";
@@ -24,9 +25,20 @@ import { useRequiredContext } from "./use-required-context";
 const CATALOG_QUERY_KEY = ["catalog"];
 
 const RepositoryContext = createContext<CatalogRepository | null>(null);
+const repositories = new WeakMap<Services, CatalogRepository>();
 
 // The default scheduler is setTimeout, which shows a saved change one frame late.
 notifyManager.setScheduler((notifyObservers) => void Promise.resolve().then(notifyObservers));
+
+/**
+ * Android mounts the app again, with JavaScript still running, when it recreates the activity. A
+ * second repository would collect the shards of a commit that the first is still writing.
+ */
+function getRepository(services: Services): CatalogRepository {
+  const repository = repositories.get(services) ?? new CatalogRepository(services);
+  repositories.set(services, repository);
+  return repository;
+}
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -39,8 +51,7 @@ function createQueryClient(): QueryClient {
 }
 
 export function CatalogProvider({ children }: PropsWithChildren): ReactNode {
-  const services = useServices();
-  const [repository] = useState(() => new CatalogRepository(services));
+  const repository = getRepository(useServices());
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>

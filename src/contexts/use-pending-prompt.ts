@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 
 /** A prompt on screen. `resolve` closes it and settles the promise of its caller. */
 export type PendingPrompt<TRequest> = TRequest & { resolve: (isAccepted: boolean) => void };
@@ -39,6 +39,9 @@ export function usePendingPrompt<TRequest>(): [
 
     return { openPrompt, cancelPrompt };
   }, []);
+
+  // A caller that awaits an answer must get one, so that it can release what it holds.
+  useEffect(() => () => actions.cancelPrompt(), [actions]);
 
   return [pendingPrompt, actions];
 }

@@ -9,8 +9,9 @@ import {
   createPhotoFixture,
 } from "@test/support/fixtures";
 import { pressButton } from "@test/support/interactions";
-import { launchApp } from "@test/support/render-app";
+import { launchApp, renderApp } from "@test/support/render-app";
 import { storeCatalogFixture } from "@test/support/storage";
+import { suspendNextCall } from "@test/support/suspended-calls";
 
 const RECOVERY_TITLE = "Couldn't open your collection";
 
@@ -76,4 +77,42 @@ it("keeps the unreadable data when a new collection is started", async () => {
   expect(screen.queryByText(RECOVERY_TITLE)).toBeNull();
   expect(content.files).toEqual(damagedContent.files);
   expect(getValues(content)).toEqual(expect.arrayContaining(getValues(damagedContent)));
+});
+
+describe("when Android recreates the activity, which keeps JavaScript running", () => {
+  it("completes a commit that is between its shard and its root", async () => {
+    const bottle = createBottleFixture();
+    const { services, closeApp, loadCatalog } = await renderApp({
+      bottles: [bottle],
+      initialUrl: `/bottles/${bottle.id}`,
+    });
+    await pressButton("Log dram");
+    const { keyValueStore } = services;
+    const multiSet = keyValueStore.multiSet.bind(keyValueStore);
+    let resumeRootWrite;
+    jest.spyOn(keyValueStore, "multiSet").mockImplementationOnce(async (entries) => {
+      await multiSet(entries);
+      resumeRootWrite = suspendNextCall(keyValueStore, "setItem");
+    });
+    await pressButton("Pour 30 ml");
+
+    closeApp();
+    await launchApp({ services });
+    await resumeRootWrite();
+
+    expect((await loadCatalog()).bottles[0].drams).toHaveLength(1);
+  });
+
+  it("deletes the extracted files of a restore that awaited confirmation", async () => {
+    const { services, closeApp } = await renderApp({ initialUrl: "/backup" });
+    const bottles = [createBottleFixture({ photos: [createPhotoFixture()] })];
+    const bytes = await createBackupBytes({ bottles });
+    services.filePicker.selectedFile = { name: "backup.zip", bytes };
+    await pressButton(/^Restore from a backup/);
+
+    closeApp();
+    await launchApp({ services });
+
+    expect(services.fileStore.files.size).toBe(0);
+  });
 });

@@ -48,7 +48,7 @@ export class CatalogRepository {
   private readonly services: RepositoryServices;
   private readonly mediaCleanupQueue = new MediaCleanupQueue();
   private lastOperation: Promise<unknown> = Promise.resolve();
-  /** Undefined until a load succeeds. */
+  /** Undefined until a load succeeds, and after one fails. */
   private state?: StoredState;
   /** The last root that was read or written. It can be known even though the load failed. */
   private storedRoot?: StoredRoot;
@@ -62,6 +62,8 @@ export class CatalogRepository {
   /** Reads the stored catalog. It writes nothing, whether it succeeds or fails. */
   loadCatalog(): Promise<Catalog> {
     return this.enqueueOperation(async () => {
+      this.state = undefined;
+      this.storedRoot = undefined;
       const rootText = await this.services.keyValueStore.getItem(ROOT_KEY);
       if (rootText === null) {
         this.state = await this.createFirstState();
@@ -139,7 +141,7 @@ export class CatalogRepository {
    */
   collectGarbage(): Promise<void> {
     return this.enqueueOperation(async () => {
-      if (!this.state || !this.storedRoot) return;
+      if (!this.state || !this.storedRoot || this.mediaCleanupQueue.isSuspended) return;
       const { catalog } = this.state;
       await runCleanup(() => deleteUnreferencedMediaFiles(this.services, catalog));
       await this.deleteUnreferencedCatalogs();

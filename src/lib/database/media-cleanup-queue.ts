@@ -10,6 +10,10 @@ export class MediaCleanupQueue {
   private suspensionCount = 0;
   private readonly pendingCleanups: Cleanup[] = [];
 
+  get isSuspended(): boolean {
+    return this.suspensionCount > 0;
+  }
+
   /** Runs `cleanup` now, or when the last suspension ends. */
   scheduleCleanup(cleanup: Cleanup): Promise<void> {
     this.pendingCleanups.push(cleanup);
@@ -27,7 +31,7 @@ export class MediaCleanupQueue {
   }
 
   private async runPendingCleanups(): Promise<void> {
-    while (this.suspensionCount === 0) {
+    while (!this.isSuspended) {
       const cleanup = this.pendingCleanups.pop();
       if (!cleanup) return;
       await runCleanup(cleanup);

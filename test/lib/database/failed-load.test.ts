@@ -92,6 +92,16 @@ it("deletes the unreadable data when the user discards it", async () => {
   expect(services.fileStore.files.size).toBe(0);
 });
 
+it("refuses a commit after a failed reload", async () => {
+  const { services, repository } = await createRepositoryFixture({ bottles: [bottle] });
+  await services.keyValueStore.setItem(ROOT_KEY, "{");
+  await expect(repository.loadCatalog()).rejects.toThrow();
+
+  const commit = repository.commitChange(updateSettings({ theme: "dark" }));
+
+  await expect(commit).rejects.toThrow("loadCatalog");
+});
+
 it("reports a newer format as such", async () => {
   const { services } = await createRepositoryFixture();
   await services.keyValueStore.setItem(ROOT_KEY, '{"formatVersion":2}');

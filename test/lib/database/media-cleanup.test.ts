@@ -47,6 +47,17 @@ it("defers a deletion until the media is no longer retained", async () => {
   expect(await listFileNames()).toEqual([]);
 });
 
+it("collects no file while the media is retained", async () => {
+  const { repository, listFileNames } = await createMediaFixture();
+
+  await repository.retainMediaDuring(async () => {
+    await repository.commitChange(deleteBottles([bottle.id]));
+    await repository.collectGarbage();
+
+    expect(await listFileNames()).toEqual(photoFileNames);
+  });
+});
+
 it("collects only the files that no record references", async () => {
   const { services, repository, catalog, listFileNames } = await createMediaFixture();
   await services.fileStore.writeBytes(
