@@ -23,10 +23,12 @@ export function useAddPhotos(bottle: Bottle): AddPhotosActions {
 
   const { mutate, isPending } = useMutation({
     mutationFn: async (source: PhotoSource) => {
-      const { settings, mediaDirectory } = getCatalog();
+      const { settings } = getCatalog();
       const photoLimit = settings.proUnlocked ? MAX_PHOTOS_PER_BOTTLE : FREE_PHOTO_LIMIT;
       const pickedPhotos = await pickPhotos(source, Math.max(1, photoLimit - bottle.photos.length));
       if (pickedPhotos.length === 0) return;
+      // A restore can change the media directory while the photos are being encoded.
+      const { mediaDirectory } = getCatalog();
       const photos = await Promise.all(
         pickedPhotos.map((pickedPhoto) => storePhoto(services, mediaDirectory, pickedPhoto)),
       );

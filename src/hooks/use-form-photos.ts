@@ -11,11 +11,12 @@ import {
 import { getPhotoFormValues } from "@/lib/fields/bottle-form-values";
 import type { PhotoSource, PickedPhoto } from "@/lib/services/photo-picker";
 
+import { useAbortController } from "./use-abort-controller";
 import { useDraftRestoration } from "./use-draft-restoration";
 import type { EditorForm } from "./use-editor-form";
 import { usePhotoPicker } from "./use-photo-picker";
 
-type FormPhotos = {
+export type FormPhotos = {
   requestPhoto: (purpose: PhotoPurpose, source: PhotoSource) => Promise<void>;
   /** Resolves to the photo without using it. The form is stored as a draft first. */
   pickPhoto: (purpose: PhotoPurpose, source: PhotoSource) => Promise<PickedPhoto | undefined>;
@@ -31,8 +32,9 @@ export function useFormPhotos(form: EditorForm<BottleFormValues>, target: DraftT
   const pickPhotos = usePhotoPicker();
   const [pendingPurpose, setPendingPurpose] = useState<PhotoPurpose>();
   const [labelPhoto, setLabelPhoto] = useState<PickedPhoto>();
-  // False while a picker is open: an unmount at that time means that Android closed the activity.
+  // False while a picker is open: an unmount at that time can mean that Android closed the activity.
   const shouldDeleteDraftRef = useRef(false);
+  const { createSignal } = useAbortController();
 
   // The draft outlives the picker, because iOS ends the app when its camera permission changes.
   useEffect(
@@ -46,10 +48,13 @@ export function useFormPhotos(form: EditorForm<BottleFormValues>, target: DraftT
     photoPurpose: PhotoPurpose,
     source: PhotoSource,
   ): Promise<PickedPhoto | undefined> {
+    const unmountSignal = createSignal();
     setPendingPurpose(photoPurpose);
     shouldDeleteDraftRef.current = false;
     await writeDraft(keyValueStore, { ...target, photoPurpose, values: form.getValues() });
     const [photo] = await pickPhotos(source);
+    // The picker never resolves after Android closes the activity, so here the user left the form.
+    if (unmountSignal.aborted) await deleteDraft(keyValueStore);
     shouldDeleteDraftRef.current = true;
     setPendingPurpose(undefined);
     return photo;

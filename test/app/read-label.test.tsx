@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { readDraft } from "@/lib/fields/bottle-form-draft";
 import { getFieldText, photographLabel, renderAddBottle } from "@test/support/bottle-form";
 import {
   createBottleFixture,
@@ -8,6 +9,7 @@ import {
 } from "@test/support/fixtures";
 import { enterText, pressButton, pressControl } from "@test/support/interactions";
 import { advanceTime, launchApp, renderApp } from "@test/support/render-app";
+import { suspendNextCall } from "@test/support/suspended-calls";
 
 describe("proposals", () => {
   it("outlines the lines that were used", async () => {
@@ -213,5 +215,34 @@ describe("when the system closes the app behind the camera", () => {
     const { getPathname } = await launchApp({ services });
 
     expect(getPathname()).toBe("/");
+  });
+});
+
+describe("while a photo is being encoded", () => {
+  async function takeSuspendedPhoto({ photoPicker }) {
+    const resumePicker = suspendNextCall(photoPicker, "pickPhotos");
+    await pressButton("Add photo");
+    await pressButton("Take a photo");
+    return resumePicker;
+  }
+
+  it("does not save the bottle without it", async () => {
+    const { services, loadCatalog } = await renderAddBottle();
+    await enterText("Name", "My cask");
+    await takeSuspendedPhoto(services);
+
+    await pressButton("Save bottle");
+
+    expect((await loadCatalog()).bottles).toEqual([]);
+  });
+
+  it("leaves no draft of a form that is closed", async () => {
+    const { services } = await renderAddBottle();
+    const resumePicker = await takeSuspendedPhoto(services);
+
+    await pressButton("Close");
+    await resumePicker();
+
+    expect(await readDraft(services.keyValueStore)).toBeUndefined();
   });
 });

@@ -6,6 +6,7 @@ import { FormScreen } from "@/components/form/FormScreen";
 import { MoneyFields } from "@/components/form/MoneyFields";
 import { TextInputField } from "@/components/form/TextInputField";
 import { useFormValue } from "@/hooks/use-form-field";
+import { useFormPhotos } from "@/hooks/use-form-photos";
 import { useSuggestions } from "@/hooks/use-suggestions";
 import type { DraftTarget } from "@/lib/fields/bottle-form-draft";
 
@@ -19,6 +20,7 @@ import { SuggestingField } from "./SuggestingField";
 
 export function BottleForm({ form, target }: BottleFormProps & { target: DraftTarget }): ReactNode {
   const suggestions = useSuggestions(form);
+  const formPhotos = useFormPhotos(form, target);
   const isNew = target.bottleId === undefined;
   const quantity = Number(useFormValue(form, "quantity"));
   const isMultiple = Number.isInteger(quantity) && quantity > 1;
@@ -27,8 +29,9 @@ export function BottleForm({ form, target }: BottleFormProps & { target: DraftTa
       form={form}
       title={isNew ? "Add bottle" : "Edit bottle"}
       submitLabel={isMultiple ? `Save ${quantity} bottles` : "Save bottle"}
+      isSubmitDisabled={formPhotos.pendingPurpose === "bottle"}
     >
-      <PhotoFields form={form} target={target} />
+      <PhotoFields form={form} formPhotos={formPhotos} />
       <IdentityFields form={form} suggestions={suggestions} />
       <StatusFields form={form} />
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { ReadLabelCard } from "@/components/label/ReadLabelCard";
 import { ReadLabelOverlay } from "@/components/label/ReadLabelOverlay";
 import { useFormValue } from "@/hooks/use-form-field";
-import { useFormPhotos } from "@/hooks/use-form-photos";
+import type { FormPhotos } from "@/hooks/use-form-photos";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import type { DraftTarget, PhotoPurpose } from "@/lib/fields/bottle-form-draft";
+import type { PhotoPurpose } from "@/lib/fields/bottle-form-draft";
 import { getPhotoFormValues } from "@/lib/fields/bottle-form-values";
 import type { FilePath } from "@/lib/services/file-store";
 import { spacing } from "@/styles/tokens";
@@ -18,13 +18,10 @@ import { PhotoButton } from "./PhotoButton";
 /** The bottle's photo beside the Read label card. */
 export function PhotoFields({
   form,
-  target,
-}: BottleFormProps & { target: DraftTarget }): ReactNode {
+  formPhotos,
+}: BottleFormProps & { formPhotos: FormPhotos }): ReactNode {
   const isLargeText = useIsLargeText();
-  const { requestPhoto, pickPhoto, pendingPurpose, labelPhoto, closeLabel } = useFormPhotos(
-    form,
-    target,
-  );
+  const { requestPhoto, pickPhoto, pendingPurpose, labelPhoto, closeLabel } = formPhotos;
   const thumbnailPath = useFormValue(form, "thumbnailPath") as FilePath | "";
   const [menuPurpose, setMenuPurpose] = useState<PhotoPurpose>();
 

@@ -12,6 +12,8 @@ type FormScreenProps<TValues extends FormValues> = PropsWithChildren<{
   form: EditorForm<TValues>;
   title: string;
   submitLabel: string;
+  /** True while a value, such as a photo, has yet to reach the form. */
+  isSubmitDisabled?: boolean;
   /** Buttons for the title bar. */
   actions?: ReactNode;
 }>;
@@ -21,6 +23,7 @@ export function FormScreen<TValues extends FormValues>({
   form,
   title,
   submitLabel,
+  isSubmitDisabled,
   actions,
   children,
 }: FormScreenProps<TValues>): ReactNode {
@@ -35,7 +38,14 @@ export function FormScreen<TValues extends FormValues>({
       title={title}
       leaveControl="close"
       actions={actions}
-      footer={<ActionButton label={submitLabel} isBusy={form.isSaving} onPress={form.submitForm} />}
+      footer={
+        <ActionButton
+          label={submitLabel}
+          isBusy={form.isSaving}
+          isDisabled={isSubmitDisabled}
+          onPress={form.submitForm}
+        />
+      }
     >
       <View style={styles.fields}>{children}</View>
     </StackScreen>
