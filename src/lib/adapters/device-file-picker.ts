@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { Platform } from "react-native";
 
 import type { FilePicker, FilePickResult } from "@/lib/services/file-picker";
@@ -17,7 +18,8 @@ const TEMPORARY_FILE_NAME = "picked-file";
 
 async function copyToTemporaryStorage(uri: string): Promise<FilePath> {
   const path = createDeviceTemporaryPath(TEMPORARY_FILE_NAME);
-  await new File(uri).copy(prepareDestination(path));
+  // File.copy transfers only the size of the file descriptor, which is 0 if the provider uses a pipe.
+  await copyAsync({ from: uri, to: prepareDestination(path).uri });
   return path;
 }
 

@@ -8,14 +8,18 @@ import { encodePhoto } from "./photo-encoding";
 
 const ANDROID_PICKER_DIRECTORY = "cache/ImagePicker";
 
+/** The copy still holds the GPS tags. For an unknown MIME type, Android returns the original. */
+function deletePickerCopy(uri: string): void {
+  if (uri.startsWith("file:")) new File(uri).delete();
+}
+
 async function encodeAssets({ assets }: ImagePicker.ImagePickerResult): Promise<PhotoPickResult> {
   const photos: PickedPhoto[] = [];
   try {
     // One at a time, because each image is decoded at full size.
     for (const { uri } of assets ?? []) photos.push(await encodePhoto(uri, moveToTemporaryStorage));
   } finally {
-    // The picker's copies in the cache still hold the GPS tags.
-    for (const { uri } of assets ?? []) new File(uri).delete();
+    for (const { uri } of assets ?? []) deletePickerCopy(uri);
   }
   const [firstPhoto, ...otherPhotos] = photos;
   if (!firstPhoto) return { status: "cancelled" };

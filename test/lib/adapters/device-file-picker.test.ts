@@ -10,6 +10,9 @@ const mockFileSizes = new Map();
 jest.mock("react-native", () => ({ Platform: {} }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => "id" }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-file-system/legacy", () => ({
+  copyAsync: async ({ from, to }) => mockFileSizes.set(to, mockFileSizes.get(from)),
+}));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "cache" },
   File: jest.fn((...segments) => {
@@ -19,7 +22,8 @@ jest.mock("expo-file-system", () => ({
       size: mockFileSizes.get(uri),
       parentDirectory: { create: jest.fn() },
       delete: () => mockFileSizes.delete(uri),
-      copy: async (destination) => mockFileSizes.set(destination.uri, file.size),
+      copy: async (destination) =>
+        mockFileSizes.set(destination.uri, uri === "content://pipe" ? 0 : file.size),
       move: (destination) => file.copy(destination).then(file.delete),
     };
     return file;
@@ -42,6 +46,12 @@ it.each(["ios", "android"])("keeps the picked name out of the path on %s", async
     name: "../Bottles.csv",
     sizeBytes: 100,
   });
+});
+
+it("copies all of a file that an Android provider streams through a pipe", async () => {
+  const { file } = await pickFile("android", { uri: "content://pipe", size: 100 }, 100);
+
+  expect(file.sizeBytes).toBe(100);
 });
 
 it("deletes the iOS picker's copy of a file that is too large", async () => {
