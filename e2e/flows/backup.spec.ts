@@ -65,3 +65,19 @@ test("moves a collection with a photo to a cleared app", async ({ page, baseURL 
 
   expect((await readShownPhoto(page)).equals(expectedPhoto)).toBe(true);
 });
+
+test("counts a shared backup only once the user confirms that it arrived", async ({ page }) => {
+  const backupRow = getButton(page, /^Backup and restore/);
+  await page.goto("/more?sample=12");
+  await backupRow.click();
+  await getButton(page, "Back up now").click();
+  await getButton(page, "Share").click();
+  await getButton(page, "Back").click();
+  await expect(backupRow).not.toContainText("Last backup today");
+
+  await backupRow.click();
+  await getButton(page, "Yes, it arrived").click();
+  await getButton(page, "Back").click();
+
+  await expect(backupRow).toContainText("Last backup today");
+});

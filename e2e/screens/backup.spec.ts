@@ -15,6 +15,11 @@ function startBackup(page) {
   return getButton(page, "Back up now").click();
 }
 
+async function shareBackup(page) {
+  await startBackup(page);
+  await getButton(page, "Share").click();
+}
+
 /** Makes every SHA-256 digest after the first `digestCount` hang, which halts a transfer. */
 function stallHashing(page, digestCount) {
   return page.evaluate((remainingCount) => {
@@ -40,6 +45,18 @@ testScreenState("backup-running", {
 });
 
 testScreenState("backup-ready", { url, prepare: startBackup, mainAction: "Share" });
+
+testScreenState("backup-shared", { url, prepare: shareBackup, mainAction: "Yes, it arrived" });
+
+testScreenState("backup-saved", {
+  url,
+  prepare: async (page) => {
+    await shareBackup(page);
+    await getButton(page, "Yes, it arrived").click();
+    await page.getByText("Your backup is saved").waitFor();
+  },
+  mainAction: "Share",
+});
 
 testScreenState("backup-missing-photos", {
   url: `${url}&storage=missing-photos`,

@@ -15,22 +15,25 @@ const SAVE_FAILED_MESSAGE = "Couldn't save the file there. Check the space or pi
 type ExportFileActionsProps = {
   path: FilePath;
   mimeType: string;
-  /** Called after a save, and after the share sheet closes, which it also does on a cancel. */
-  onExported?: () => void;
+  /** Called once the file is in the chosen directory. */
+  onSaved?: () => void;
+  /** Neither platform reports whether the file was sent or the sheet was cancelled. */
+  onShareSheetClosed?: () => void;
 };
 
 /** The Share and Save to folder buttons: side by side, or stacked when they do not fit. */
 export function ExportFileActions({
   path,
   mimeType,
-  onExported,
+  onSaved,
+  onShareSheetClosed,
 }: ExportFileActionsProps): ReactNode {
   const { fileExporter } = useServices();
   const { showToast } = usePrompts();
 
   const shareMutation = useMutation({
     mutationFn: () => fileExporter.shareFile(path, mimeType),
-    onSuccess: () => onExported?.(),
+    onSuccess: () => onShareSheetClosed?.(),
     onError: () => showToast({ message: SHARE_FAILED_MESSAGE, isError: true }),
   });
   const saveMutation = useMutation({
@@ -38,7 +41,7 @@ export function ExportFileActions({
     onSuccess: (outcome) => {
       if (outcome === "cancelled") return;
       showToast({ message: "Saved to the folder" });
-      onExported?.();
+      onSaved?.();
     },
     onError: () => showToast({ message: SAVE_FAILED_MESSAGE, isError: true }),
   });

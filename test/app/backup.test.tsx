@@ -1,6 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { strToU8, zipSync } from "fflate";
 
+import { getPhotoFiles } from "@/lib/media/media-paths";
 import { createBackupBytes, WORKBOOK_BYTES } from "@test/support/backups";
 import {
   createBottleFixture,
@@ -9,6 +11,7 @@ import {
 } from "@test/support/fixtures";
 import { pressButton, pressToastAction } from "@test/support/interactions";
 import { advanceTime, renderApp } from "@test/support/render-app";
+import { suspendNextCall } from "@test/support/suspended-calls";
 
 const BACKUP_DELAY_MS = 2000;
 
@@ -20,6 +23,11 @@ async function startDelayedBackup({ fileStore }) {
   fileStore.getAvailableBytes = () =>
     new Promise((resolve) => setTimeout(resolve, BACKUP_DELAY_MS, fileStore.availableBytes));
   await pressButton("Back up now");
+}
+
+async function shareBackup() {
+  await pressButton("Back up now");
+  await pressButton("Share");
 }
 
 async function pickBackup({ filePicker }, bytes?) {
@@ -34,8 +42,7 @@ describe("backup", () => {
   it("shares a zip that is named after the date", async () => {
     const { services } = await renderBackupScreen();
 
-    await pressButton("Back up now");
-    await pressButton("Share");
+    await shareBackup();
 
     expect(services.fileExporter.sharedFiles).toEqual([
       {
@@ -61,6 +68,33 @@ describe("backup", () => {
     await pressButton("Back up now");
     await pressButton("Save to folder");
 
+    expect((await loadCatalog()).settings.lastBackupAt).toBeUndefined();
+  });
+
+  it("records no backup when the share sheet closes", async () => {
+    const { loadCatalog } = await renderBackupScreen();
+
+    await shareBackup();
+
+    expect((await loadCatalog()).settings.lastBackupAt).toBeUndefined();
+  });
+
+  it("records a shared backup once the user confirms that it arrived", async () => {
+    const { loadCatalog } = await renderBackupScreen();
+    await shareBackup();
+
+    await pressButton("Yes, it arrived");
+
+    expect((await loadCatalog()).settings.lastBackupAt).toMatch(/^2027-01-09/);
+  });
+
+  it("offers the file again, unrecorded, if it did not arrive", async () => {
+    const { loadCatalog } = await renderBackupScreen();
+    await shareBackup();
+
+    await pressButton("No, try again");
+
+    expect(screen.getByRole("button", { name: "Save to folder" })).toBeVisible();
     expect((await loadCatalog()).settings.lastBackupAt).toBeUndefined();
   });
 
@@ -150,6 +184,26 @@ describe("restore", () => {
     await pressButton("Delete");
 
     expect(services.fileStore.files.size).toBe(0);
+  });
+
+  it("keeps the files of a photo that was still being encoded", async () => {
+    const bottles = [createBottleFixture()];
+    const { services, loadCatalog } = await renderApp({
+      bottles,
+      initialUrl: `/bottles/${bottles[0].id}`,
+    });
+    const resumePicker = suspendNextCall(services.photoPicker, "pickPhotos");
+    await pressButton("Add photos");
+    await pressButton("Take a photo");
+    act(() => router.navigate("/backup"));
+    await pickBackup(services, await createBackupBytes({ bottles }));
+    await pressButton("Replace");
+
+    await resumePicker();
+
+    const catalog = await loadCatalog();
+    const { path } = getPhotoFiles(catalog.mediaDirectory, catalog.bottles[0].photos[0]);
+    expect(services.fileStore.files.has(path)).toBe(true);
   });
 
   it("warns that a second restore deletes what the first one set aside", async () => {

@@ -23,6 +23,12 @@ describe("recordBackupExport", () => {
 
     expect(settings.firstChangeSinceBackupAt).toBe(backup.createdAt);
   });
+
+  it("ignores the backup of a catalog that a restore has replaced", () => {
+    const restoredCatalog = { ...snapshot, mediaDirectory: "restored" };
+
+    expect(applyChange(restoredCatalog, recordBackupExport(backup))).toBe(restoredCatalog);
+  });
 });
 
 describe("isBackupObsolete", () => {
