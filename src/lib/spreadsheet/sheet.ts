@@ -16,6 +16,7 @@ export const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
 
 const IRREGULAR_LINE = /[^ -~]| {2}/;
 const LINE_SEPARATORS = /[\s\0-\x1f\x7f\u200b]+/g;
+const NUMERIC_TEXT = /^[^\p{L}]*\d[^\p{L}]*$/u;
 const PLACEHOLDER =
   /^(\(?#?n\/?a\)?|n\.a\.?|k\. ?a\.?|nan|null|none|unknown|unbekannt|tb[acd]|[-–—?._/`]*|[$£€] ?-|- ?€)$/i;
 
@@ -25,6 +26,10 @@ export function getCellText(cell: Cell | undefined): string {
 
 export function hasContent(cell: Cell | undefined): boolean {
   return getCellText(cell).trim() !== "";
+}
+
+export function isNumericCell(cell: Cell | undefined): boolean {
+  return typeof cell === "object" || NUMERIC_TEXT.test(getCellText(cell).slice(0, 50));
 }
 
 /** Returns the text of each cell that has content. */

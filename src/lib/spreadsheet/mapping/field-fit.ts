@@ -2,8 +2,9 @@ import type { ColumnFormat } from "../cells/field-readers";
 import { isCommonSize, parseBareNumber, parseMixedSize } from "../cells/measure-parsing";
 import { getValueText, readCell } from "../cells/read-cell";
 import { isTypical } from "../ranking";
+import { isNumericCell } from "../sheet";
 import type { MappedField } from "./import-fields";
-import { isNumericCell, type Table } from "./table";
+import type { Table } from "./table";
 
 const SAMPLE_COUNT = 30;
 const MAX_DATE = "9999-12-31";

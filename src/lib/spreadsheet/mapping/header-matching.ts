@@ -62,8 +62,9 @@ function findAlias(header: string): HeaderMatch | undefined {
 
 /** Matches the whole header, or else its part before a bracket or slash: "Distillery / Bottler". */
 export function matchHeader(header: string): HeaderMatch | undefined {
-  if (header === "" || header.length > MAX_HEADER_LENGTH || RATE_HEADER.test(header))
+  if (header === "" || header.length > MAX_HEADER_LENGTH || RATE_HEADER.test(header)) {
     return undefined;
+  }
   if (PERCENT_HEADER.test(header)) return MATCHES_BY_ALIAS.get("percent");
   return findAlias(header) ?? findAlias(header.replace(/[(（[/][^]*/, ""));
 }

@@ -1,16 +1,9 @@
-import { parseCurrency } from "../cells/money-parsing";
 import { EXPORT_HEADERS } from "../export-columns";
 import { findBest } from "../ranking";
-import {
-  type Cell,
-  getCellText,
-  getCellTexts,
-  hasContent,
-  normalizeLine,
-  type Sheet,
-} from "../sheet";
+import { type Cell, hasContent, type Sheet } from "../sheet";
 import { hasSingleCell, isCaptionRow } from "./captions";
-import { countKnownHeaders, matchHeader } from "./header-matching";
+import { countKnownHeaders } from "./header-matching";
+import { addGroupHeadings, findHeaderRow, formatHeader, isUnitRow } from "./header-row";
 
 /** `rowNumber` is the number that a spreadsheet program shows. */
 export type TableRow = { rowNumber: number; cells: readonly Cell[] };
@@ -30,9 +23,6 @@ export type Table = {
 
 const HEADER_CANDIDATE_COUNT = 30;
 const MAX_TITLE_ROW_COUNT = 3;
-const NUMERIC_TEXT = /^[^\p{L}]*\d[^\p{L}]*$/u;
-const UNIT_TEXT = /^[([]?(ml|cl|l|oz|% ?(vol|abv)?|proof|years?|yrs|jahre|[dmytj./-]+)[)\]]?$/i;
-const BRACKETED_TEXT = /^[([][^\d]*[)\]]$/;
 const WISHLIST_SHEET_NAME = /wish|want|wunsch/i;
 
 function listRowsWithContent({ rows }: Sheet, maxCount = Infinity): TableRow[] {
@@ -49,54 +39,8 @@ export function listHeaderCandidates(sheet: Sheet): TableRow[] {
   return listRowsWithContent(sheet, HEADER_CANDIDATE_COUNT);
 }
 
-export function isNumericCell(cell: Cell | undefined): boolean {
-  return typeof cell === "object" || NUMERIC_TEXT.test(getCellText(cell).slice(0, 50));
-}
-
-/** Finds a header in unknown words: the first wide row, if it is all text and numbers follow it. */
-function findUnknownHeader(rows: readonly TableRow[]): TableRow | undefined {
-  const maxWidth = Math.max(...rows.map((row) => getCellTexts(row.cells).length));
-  const rowIndex = rows.findIndex((row) => getCellTexts(row.cells).length * 2 > maxWidth);
-  const [row, nextRow] = rows.slice(rowIndex);
-  if (!row || row.cells.some(isNumericCell)) return undefined;
-  const isAboveNumber = row.cells.some(
-    (cell, index) => hasContent(cell) && isNumericCell(nextRow?.cells[index]),
-  );
-  const hasDataKeyword = getCellTexts(row.cells).some((text) => /^(nas|n\/a|-|\?)$/i.test(text));
-  return countKnownHeaders(row.cells) > 0 || (isAboveNumber && !hasDataKeyword) ? row : undefined;
-}
-
-function findHeaderRow(sheet: Sheet): TableRow | undefined {
-  const rows = listHeaderCandidates(sheet);
-  const bestRow = findBest(rows, ({ cells }) => [
-    countKnownHeaders(cells),
-    Number(!cells.some(isNumericCell)),
-  ]);
-  return bestRow && countKnownHeaders(bestRow.cells) >= 2 ? bestRow : findUnknownHeader(rows);
-}
-
-function isUnitRow(row: TableRow): boolean {
-  return getCellTexts(row.cells).every(
-    (text) => UNIT_TEXT.test(text) || BRACKETED_TEXT.test(text) || parseCurrency(text),
-  );
-}
-
-function formatUnit(cell: Cell | undefined): string {
-  return hasContent(cell) ? `(${getCellText(cell).replace(/[()[\]]/g, "")})` : "";
-}
-
 function countColumns(rows: readonly Pick<TableRow, "cells">[]): number {
   return rows.reduce((count, { cells }) => Math.max(count, cells.findLastIndex(hasContent) + 1), 0);
-}
-
-/** Tells repeated headers apart by the group heading above them: "Purchase Date", "Sale Date". */
-function addGroupHeadings(headers: readonly string[], groupCells: readonly Cell[]): string[] {
-  return headers.map((header, index) => {
-    if (header === "" || headers.indexOf(header) === headers.lastIndexOf(header)) return header;
-    const groupHeading = getCellText(groupCells.slice(0, index + 1).findLast(hasContent));
-    const fullHeader = normalizeLine(`${groupHeading} ${header}`);
-    return matchHeader(fullHeader) ? fullHeader : header;
-  });
 }
 
 /** Returns the leading rows with one cell, provided that every later row has more. */
@@ -133,7 +77,7 @@ export function createTable(sheet: Sheet, headerRowNumber: number | null): Table
   const unitRow = rows[0] && isUnitRow(rows[0]) ? rows.shift() : undefined;
   const columnCount = countColumns([{ cells: headerCells }, ...rows]);
   const headersWithUnits = Array.from({ length: columnCount }, (_, index) =>
-    normalizeLine(`${getCellText(headerCells[index])} ${formatUnit(unitRow?.cells[index])}`),
+    formatHeader(headerCells[index], unitRow?.cells[index]),
   );
   const headers = addGroupHeadings(headersWithUnits, sheet.rows[headerRowNumber - 2] ?? []);
   const isOwnExport = EXPORT_HEADERS.every((header) => headers.includes(header));
@@ -142,7 +86,7 @@ export function createTable(sheet: Sheet, headerRowNumber: number | null): Table
 
 /** Returns the table of `sheet` under its most likely header row. */
 export function detectTable(sheet: Sheet): Table {
-  return createTable(sheet, findHeaderRow(sheet)?.rowNumber ?? null);
+  return createTable(sheet, findHeaderRow(listHeaderCandidates(sheet))?.rowNumber ?? null);
 }
 
 /** Returns the table of the sheet that most likely lists the collection. */

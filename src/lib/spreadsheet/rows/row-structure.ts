@@ -1,7 +1,7 @@
 import { AMOUNT_FIELDS } from "../mapping/import-fields";
-import { isNumericCell, type Table, type TableRow } from "../mapping/table";
+import type { Table, TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
-import { type Cell, getCellText, getCellTexts, hasContent } from "../sheet";
+import { type Cell, getCellText, getCellTexts, hasContent, isNumericCell } from "../sheet";
 import type { CellError, RowContent } from "./row-reader";
 
 const TOTAL_WORD = "((grand|sub)[ -]?)?totals?|sum|average|(gesamt|zwischen)?summe|(ins)?gesamt";
@@ -65,12 +65,12 @@ function isTotalRow(row: TableRow, content: RowContent, { sheet }: Table): boole
 
 /** The unused rows of a template still hold the results of its formulas: 0, or an error. */
 function isEmptyRow({ values, errors, noteLines }: RowContent): boolean {
+  if (values.name !== undefined) return false;
+  const zeroFields: string[] = AMOUNT_FIELDS.filter((field) => values[field]?.amount === 0);
   return (
-    values.name === undefined &&
     noteLines.length === 0 &&
     errors.every(({ text }) => text.startsWith("#")) &&
-    Object.keys(values).length ===
-      AMOUNT_FIELDS.filter((field) => values[field]?.amount === 0).length
+    Object.keys(values).every((field) => zeroFields.includes(field))
   );
 }
 
