@@ -54,6 +54,15 @@ testScreenState("import-review", {
   mainAction: "Done",
 });
 
+testScreenState("import-review-sections", {
+  url,
+  prepare: async (page) => {
+    await openSpreadsheet(page, "sections.csv");
+    await getButton(page, "Review").click();
+  },
+  mainAction: "Done",
+});
+
 testScreenState("import-result", {
   url: "/import?sample=12",
   prepare: async (page) => {

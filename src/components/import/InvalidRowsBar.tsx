@@ -19,7 +19,7 @@ export function InvalidRowsBar({ plan, onReview }: InvalidRowsBarProps): ReactNo
   const isError = plan.rejectedRows.length > 0;
   const summary = isError
     ? `${formatCount(plan.rejectedRows.length, "row needs", "rows need")} a look`
-    : `${formatCount(plan.invalidRows.length, "row")} with cells moved to notes`;
+    : `${formatCount(plan.invalidRows.length, "row")} to import anyway`;
   const action = { label: "Review", onPress: onReview };
   if (isLargeText) {
     return <NoticeBanner kind={isError ? "error" : "info"} title={summary} action={action} />;

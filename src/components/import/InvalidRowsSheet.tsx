@@ -38,7 +38,7 @@ function ListHeader({ rows, acceptance }: Omit<InvalidRowsSheetProps, "onClose">
     <View>
       <AppText color="onSurfaceVariant" style={styles.explanation}>
         {acceptance && rowNumbers.length > 0
-          ? "Import a row anyway, and the cell that can't be read is kept in its notes. Or fix your file and import it again."
+          ? "These rows are left out unless you tick them. Any cell that can't be read is kept in the bottle's notes."
           : "Fix these rows in your file and import it again. Nothing will be added twice."}
       </AppText>
       {acceptance && rowNumbers.length > 1 && (

@@ -11,6 +11,7 @@ import { isAmountField, isDateField, isNameField } from "./mapping/import-fields
 import type { ImportRow } from "./rows/import-row";
 import { toMoney } from "./rows/row-money";
 import { getColumnCell } from "./rows/row-reader";
+import { isPossibleHeading } from "./rows/row-structure";
 import { getCellText } from "./sheet";
 
 export type ColumnSample = { text: string; kind: "value" | "error" | "empty" };
@@ -64,13 +65,15 @@ export function getColumnSample(
   columnIndex: number,
   options: SampleOptions,
 ): ColumnSample {
-  const tableRow = table.rows.find(
-    ({ cells }) => cells[columnIndex] && getValueText(cells[columnIndex]),
-  );
+  const column = columns.find(({ index }) => index === columnIndex);
+  const isNameColumn = column !== undefined && isNameField(column.field);
+  const tableRow = table.rows.find((candidate) => {
+    const cell = candidate.cells[columnIndex];
+    return cell && getValueText(cell) && !(isNameColumn && isPossibleHeading(candidate, table));
+  });
   if (!tableRow) return { text: "Empty", kind: "empty" };
 
   const cellText = formatExcerpt(getCellText(tableRow.cells[columnIndex]));
-  const column = columns.find(({ index }) => index === columnIndex);
   const row = column && rows.find(({ rowNumber }) => rowNumber === tableRow.rowNumber);
   if (!column || !row) return { text: cellText, kind: "value" };
 

@@ -160,3 +160,12 @@ it("writes the newest value with its currency", async () => {
     "Value date": "2026-09-01",
   });
 });
+
+it("imports an exported bottle that has only a name", async () => {
+  const inputs = [{ name: "Top shelf", category: "other", status: "sealed", fillPercent: 100 }];
+  const { bottles } = applyChange(createCatalogFixture(), addBottles(inputs));
+
+  const { names } = await importContent(await exportCsv([createBottleFixture(), ...bottles], "."));
+
+  expect(names).toContain("Top shelf");
+});

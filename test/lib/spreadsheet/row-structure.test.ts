@@ -1,8 +1,11 @@
+import { getColumnSample } from "@/lib/spreadsheet/column-samples";
+import { readSpreadsheetFixture } from "@test/support/spreadsheet-files";
 import { importContent } from "@test/support/spreadsheet-import";
 
 const BOTTLE_ROWS = "Oban 14,43,55.00,\nArran 10,46,40.00,\n";
 const HEADER_ROW = "Name,ABV,Price,Notes\n";
 const ONLY_BOTTLES = { names: ["Oban 14", "Arran 10"], plan: { rejectedRows: [] } };
+const HEADING_ERROR = { reason: "Only the name is filled in, so this may be a heading." };
 
 describe("a file without a header", () => {
   it.each(["My whisky collection 2024\n", "Whiskyliste\nStand: 01.03.2024\n", "Dave's drams\n\n"])(
@@ -15,9 +18,7 @@ describe("a file without a header", () => {
   it("lists a first row that can be a title or a bottle", async () => {
     const { plan } = await importContent(`Dave's drams\n${BOTTLE_ROWS}`);
 
-    expect(plan.rejectedRows).toMatchObject([
-      { rowNumber: 1, errors: [{ reason: "This looks like a title, not a bottle." }] },
-    ]);
+    expect(plan.rejectedRows).toMatchObject([{ rowNumber: 1, errors: [HEADING_ERROR] }]);
   });
 
   it("imports a possible title that the user accepts", async () => {
@@ -32,6 +33,48 @@ describe("a file without a header", () => {
     const { names } = await importContent("Woodford Master's Collection\n\nOban 14");
 
     expect(names).toEqual(["Woodford Master's Collection", "Oban 14"]);
+  });
+});
+
+describe("a row with only a name", () => {
+  const sectionedBytes = readSpreadsheetFixture("sections.csv");
+
+  it("is listed as a possible heading among fuller rows", async () => {
+    const { plan } = await importContent(sectionedBytes);
+
+    expect(plan.rejectedRows).toMatchObject([
+      { rowNumber: 2, errors: [HEADING_ERROR] },
+      { rowNumber: 6, errors: [HEADING_ERROR] },
+      { rowNumber: 8, errors: [HEADING_ERROR] },
+    ]);
+  });
+
+  it("is imported once the user accepts it", async () => {
+    const { names } = await importContent(sectionedBytes, { acceptedRowNumbers: new Set([8]) });
+
+    expect(names).toEqual(["Springbank 18", "Arran 21", "Oban 14", "Famous Grouse", "Jura 10"]);
+  });
+
+  it("is listed when its cell is the distillery that starts each name", async () => {
+    const { plan } = await importContent("Distillery,Expression\nPeated,\nArdbeg,10");
+
+    expect(plan.rejectedRows).toMatchObject([{ rowNumber: 2, errors: [HEADING_ERROR] }]);
+  });
+
+  it("is a bottle in a list of mostly names", async () => {
+    const { names } = await importContent("Name,Notes\nOban 14,gift\nArran 10,\nJura 10,");
+
+    expect(names).toEqual(["Oban 14", "Arran 10", "Jura 10"]);
+  });
+
+  it("is not a row of units when it has only the letters of a date format", async () => {
+    expect((await importContent("Name\nJD\nOban 14")).names).toEqual(["JD", "Oban 14"]);
+  });
+
+  it("is not the sample of the name column", async () => {
+    const { preview } = await importContent(sectionedBytes);
+
+    expect(getColumnSample(preview, 0, {}).text).toBe("Springbank 18");
   });
 });
 
@@ -57,8 +100,10 @@ it("skips a total whose note is in the name column", async () => {
 });
 
 it.each(["Islay Mist", "Delivery Van Decanter", "Sum of Parts", "VAT 69", "Vat 69 (1970s)"])(
-  "keeps %s",
+  "does not skip %s as a caption, charge or total",
   async (name) => {
-    expect((await importContent(HEADER_ROW + BOTTLE_ROWS + name)).names).toContain(name);
+    const options = { acceptedRowNumbers: new Set([4]) };
+
+    expect((await importContent(HEADER_ROW + BOTTLE_ROWS + name, options)).names).toContain(name);
   },
 );

@@ -11,7 +11,8 @@ import {
 import { countKnownHeaders, matchHeader } from "./header-matching";
 import type { TableRow } from "./table";
 
-const UNIT_TEXT = /^[([]?(ml|cl|l|oz|% ?(vol|abv)?|proof|years?|yrs|jahre|[dmytj./-]+)[)\]]?$/i;
+const UNIT_TEXT =
+  /^[([]?(ml|cl|l|oz|% ?(vol|abv)?|proof|years?|yrs|jahre|[dmytj]+([./-][dmytj]+)+|[dmytj]{4,8}|-+)[)\]]?$/i;
 const BRACKETED_TEXT = /^[([][^\d]*[)\]]$/;
 
 /** Finds a header in unknown words: the first wide row, if it is all text and numbers follow it. */

@@ -16,8 +16,8 @@ export type Table = {
   headers: readonly string[];
   /** The rows with content below the header, without captions. */
   rows: readonly TableRow[];
-  /** Those of `rows` that can be either a title or a bottle with only a name. */
-  possibleTitleRows: readonly TableRow[];
+  /** True if most rows have one cell. Such a row is then a bottle, and otherwise may be a heading. */
+  isPlainList: boolean;
   isOwnExport: boolean;
 };
 
@@ -43,45 +43,51 @@ function countColumns(rows: readonly Pick<TableRow, "cells">[]): number {
   return rows.reduce((count, { cells }) => Math.max(count, cells.findLastIndex(hasContent) + 1), 0);
 }
 
-/** Returns the leading rows with one cell, provided that every later row has more. */
-function listPossibleTitleRows(rows: readonly TableRow[]): TableRow[] {
-  const startIndex = rows.findIndex(({ cells }) => !hasSingleCell(cells));
-  if (startIndex <= 0) return [];
-  const hasNameOnlyBottle = rows.slice(startIndex).some(({ cells }) => hasSingleCell(cells));
-  return hasNameOnlyBottle || startIndex > MAX_TITLE_ROW_COUNT ? [] : rows.slice(0, startIndex);
+/** Leaves out the only rows with one cell, if they are a few at the top and an empty row follows. */
+function skipTitleRows(sheet: Sheet, rows: readonly TableRow[]): readonly TableRow[] {
+  const titleRowCount = rows.findIndex(({ cells }) => !hasSingleCell(cells));
+  const lastTitleRow = rows[titleRowCount - 1];
+  if (!lastTitleRow || titleRowCount > MAX_TITLE_ROW_COUNT) return rows;
+
+  const bottleRows = rows.slice(titleRowCount);
+  const isSeparated = !sheet.rows[lastTitleRow.rowNumber]?.some(hasContent);
+  return isSeparated && !bottleRows.some(({ cells }) => hasSingleCell(cells)) ? bottleRows : rows;
 }
 
-/** A possible title is left out if an empty row separates it from the bottles. */
-function createHeaderlessTable(sheet: Sheet, rows: readonly TableRow[]): Table {
-  const titleRows = listPossibleTitleRows(rows);
-  const lastTitleRow = titleRows.at(-1);
-  const isSeparated = lastTitleRow && !sheet.rows[lastTitleRow.rowNumber]?.some(hasContent);
-  return {
-    sheet,
-    headerRowNumber: null,
-    headers: Array<string>(countColumns(rows)).fill(""),
-    rows: isSeparated ? rows.slice(titleRows.length) : rows,
-    possibleTitleRows: isSeparated ? [] : titleRows,
-    isOwnExport: false,
-  };
-}
-
-/** Splits `sheet` at its header row. A row of units below the header becomes part of the header. */
-export function createTable(sheet: Sheet, headerRowNumber: number | null): Table {
+/** A row of units below the header becomes part of the header. */
+function splitAtHeader(
+  sheet: Sheet,
+  headerRowNumber: number | null,
+): Pick<Table, "headers" | "rows"> {
   const rows = listRowsWithContent(sheet).filter(
     ({ rowNumber, cells }) => rowNumber > (headerRowNumber ?? 0) && !isCaptionRow(cells),
   );
-  if (headerRowNumber === null) return createHeaderlessTable(sheet, rows);
+  if (headerRowNumber === null) {
+    const headers = Array<string>(countColumns(rows)).fill("");
+    return { headers, rows: skipTitleRows(sheet, rows) };
+  }
 
   const headerCells = sheet.rows[headerRowNumber - 1] ?? [];
   const unitRow = rows[0] && isUnitRow(rows[0]) ? rows.shift() : undefined;
   const columnCount = countColumns([{ cells: headerCells }, ...rows]);
-  const headersWithUnits = Array.from({ length: columnCount }, (_, index) =>
+  const headers = Array.from({ length: columnCount }, (_, index) =>
     formatHeader(headerCells[index], unitRow?.cells[index]),
   );
-  const headers = addGroupHeadings(headersWithUnits, sheet.rows[headerRowNumber - 2] ?? []);
+  return { headers: addGroupHeadings(headers, sheet.rows[headerRowNumber - 2] ?? []), rows };
+}
+
+export function createTable(sheet: Sheet, headerRowNumber: number | null): Table {
+  const { headers, rows } = splitAtHeader(sheet, headerRowNumber);
+  const singleCellRowCount = rows.filter(({ cells }) => hasSingleCell(cells)).length;
   const isOwnExport = EXPORT_HEADERS.every((header) => headers.includes(header));
-  return { sheet, headerRowNumber, headers, rows, possibleTitleRows: [], isOwnExport };
+  return {
+    sheet,
+    headerRowNumber,
+    headers,
+    rows,
+    isPlainList: singleCellRowCount > rows.length / 2,
+    isOwnExport,
+  };
 }
 
 /** Returns the table of `sheet` under its most likely header row. */

@@ -11,7 +11,9 @@ import {
 } from "./row-details";
 import { getRowAmounts, listAmountColumns, type RowAmounts } from "./row-money";
 import { type CellError, createRowReader } from "./row-reader";
-import { findOverflowError, findTitleError, isIgnoredRow } from "./row-structure";
+import { findOverflowError, isIgnoredRow, isPossibleHeading } from "./row-structure";
+
+const HEADING_REASON = "Only the name is filled in, so this may be a heading.";
 
 /** A row that describes one or more identical bottles. */
 export type ImportRow = {
@@ -26,6 +28,10 @@ export type ImportRow = {
   keys: RowKeys;
 };
 
+function createRowError(reason: string): CellError {
+  return { field: "name", label: "", text: "", reason };
+}
+
 /** Returns a function that converts a table row, or returns undefined for a row that is no bottle. */
 export function createRowConverter(
   mapping: TableMapping,
@@ -34,6 +40,11 @@ export function createRowConverter(
 ): (row: TableRow) => ImportRow | undefined {
   const readRow = createRowReader(columns, { today, isVerbatim: mapping.table.isOwnExport });
   const amountColumns = listAmountColumns(columns, mapping.table);
+
+  /** Returns why a row that has a name may still be no bottle. */
+  function findRowErrors(row: TableRow): CellError[] {
+    return isPossibleHeading(row, mapping.table) ? [createRowError(HEADING_REASON)] : [];
+  }
 
   return (row) => {
     const content = readRow(row);
@@ -44,6 +55,7 @@ export function createRowConverter(
     const { values } = content;
     const details = getRowDetails(content);
     const blockingErrors = findBlockingErrors(details, content);
+    const rowErrors = details.name === "" ? [] : findRowErrors(row);
     // A quantity of 0 records one bottle that has been drunk.
     const quantity = Math.max(1, getStatedQuantity(values));
     const amounts = getRowAmounts(values, quantity, amountColumns);
@@ -54,7 +66,7 @@ export function createRowConverter(
       details,
       values,
       amounts,
-      errors: blockingErrors.concat(content.errors, findTitleError(row, mapping.table) ?? []),
+      errors: blockingErrors.concat(content.errors, rowErrors),
       isImportable: details.name !== "" && blockingErrors.length === 0,
       keys: createRowKeys(row.cells, details, purchase),
     };

@@ -1,3 +1,4 @@
+import { hasSingleCell } from "../mapping/captions";
 import { AMOUNT_FIELDS } from "../mapping/import-fields";
 import type { Table, TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
@@ -79,9 +80,9 @@ export function isIgnoredRow(row: TableRow, content: RowContent, table: Table): 
   return isEmptyRow(content) || isRepeatedHeader(row, table) || isTotalRow(row, content, table);
 }
 
-export function findTitleError(row: TableRow, table: Table): CellError | undefined {
-  if (!table.possibleTitleRows.includes(row)) return undefined;
-  return { field: "name", label: "", text: "", reason: "This looks like a title, not a bottle." };
+/** Returns whether a row can be either a heading such as "Top shelf" or a bottle with only a name. */
+export function isPossibleHeading({ cells }: TableRow, { isPlainList }: Table): boolean {
+  return !isPlainList && hasSingleCell(cells);
 }
 
 /** Reports cells past the end of a CSV header, which an unquoted separator pushes there. */
