@@ -77,7 +77,8 @@ export function getColumnSample(
   const row = column && rows.find(({ rowNumber }) => rowNumber === tableRow.rowNumber);
   if (!column || !row) return { text: cellText, kind: "value" };
 
-  const result = readCell(getColumnCell(tableRow, column, columns), { ...column, today });
+  const cell = getColumnCell(tableRow, column, columns);
+  const result = readCell(cell, { ...column, today, isVerbatim: table.isOwnExport });
   if ("reason" in result) {
     return {
       text: `${cellText} → ${result.reason}`,

@@ -52,3 +52,7 @@ export const EXPORT_COLUMNS: Record<string, GetCell> = {
 };
 
 export const EXPORT_HEADERS = Object.keys(EXPORT_COLUMNS);
+
+export function hasExportHeaders(headers: readonly string[]): boolean {
+  return EXPORT_HEADERS.every((header) => headers.includes(header));
+}

@@ -8,8 +8,16 @@ export type NumberCell = {
 
 export type Cell = string | NumberCell;
 
-/** `rows[0]` is the row that a spreadsheet program numbers 1. Rows may differ in length. */
-export type Sheet = { name: string; rows: readonly (readonly Cell[])[]; isDelimitedText?: boolean };
+/** A cell that is merged down a column. Each of its rows holds a copy. */
+export type MergedCell = { columnIndex: number; rowNumbers: readonly number[] };
+
+export type Sheet = {
+  name: string;
+  /** `rows[0]` is the row that a spreadsheet program numbers 1. Rows may differ in length. */
+  rows: readonly (readonly Cell[])[];
+  mergedCells?: readonly MergedCell[];
+  isDelimitedText?: boolean;
+};
 
 /** The ASCII control characters other than tab, line feed and carriage return. */
 export const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
@@ -17,6 +25,7 @@ export const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
 const IRREGULAR_LINE = /[^ -~]| {2}/;
 const LINE_SEPARATORS = /[\s\0-\x1f\x7f\u200b]+/g;
 const NUMERIC_TEXT = /^[^\p{L}]*\d[^\p{L}]*$/u;
+const DITTO_MARK = /^ *([-–—]* ?(["“”„″〃]|''|’’) ?[-–—]*|ditt?o|dt?o\.|(same )?as above) *$/i;
 const PLACEHOLDER =
   /^(\(?#?n\/?a\)?|n\.a\.?|k\. ?a\.?|nan|null|none|unknown|unbekannt|tb[acd]|[-–—?._/`]*|[$£€] ?-|- ?€)$/i;
 
@@ -51,4 +60,8 @@ export function normalizeNote(text: string): string {
 /** Returns whether trimmed `text` is empty or stands for a missing value, like "N/A" or "-". */
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER.test(text);
+}
+
+export function isDittoMark(cell: Cell): boolean {
+  return typeof cell === "string" && DITTO_MARK.test(cell);
 }

@@ -17,6 +17,7 @@ import { importContent, omitGeneratedFields } from "@test/support/spreadsheet-im
 const DIFFICULT_TEXTS = [
   ...["=1+1", "'=1+1", '="014"', "+44", "-", "@home", "'76", "014", "'014", "12/250", "29.10"],
   ...["Gordon & MacPhail <1954>", 'The "Toasted"; one, two', "N/A", "Total", "Name", "a  b", "ml"],
+  ...['"', "ditto", ",", ";"],
 ];
 
 const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 3 });

@@ -95,8 +95,14 @@ it.each([
   ["another kind of zip", zipSync({ "word/document.xml": strToU8("<w/>") }), /isn't a spreadsheet/],
   ["a backup", zipSync({ "manifest.json": strToU8("{}") }), /Backup and restore/],
   ["a stray quotation mark", readSpreadsheetFixture("stray-quote.csv"), /^Row 3 /],
+  ["unescaped ditto marks in two rows", 'Distillery,Name\nArdbeg,Ten\n",An Oa\n",Wee', /^Row 3 /],
+  ["unescaped ditto marks in one row", 'Name\tShop\tShelf\nOban\tAldi\tA\nJura\t"\t"', /^Row 3 /],
 ])("names the cause for %s", (_, content, expectedMessage) => {
   expect(getRefusal(content)).toMatch(expectedMessage);
+});
+
+it("accepts a quoted note that starts and ends with a line break", () => {
+  expect(getRefusal('Name,Notes\nOban,"\nSalt, figs\n"')).toBeUndefined();
 });
 
 it("refuses a workbook that is cut off anywhere", () => {

@@ -8,7 +8,14 @@ import {
   isParsedField,
   type MappedField,
 } from "../mapping/import-fields";
-import { type Cell, getCellText, isPlaceholder, normalizeLine, normalizeNote } from "../sheet";
+import {
+  type Cell,
+  getCellText,
+  isDittoMark,
+  isPlaceholder,
+  normalizeLine,
+  normalizeNote,
+} from "../sheet";
 import { type ColumnFormat, FIELD_READERS, type ReadResult, validateValue } from "./field-readers";
 
 export type CellReadOptions = {
@@ -36,6 +43,7 @@ export function getValueText(cell: Cell | undefined): string {
 /** Converts `cell` to the type of its field, and validates it with the field's schema. */
 export function readCell(cell: Cell, options: CellReadOptions): CellResult {
   const { field, format, today, isVerbatim } = options;
+  if (!isVerbatim && isDittoMark(cell)) return { reason: "There is nothing above it to repeat." };
   if (isParsedField(field)) {
     const valueText = getValueText(cell);
     return valueText ? FIELD_READERS[field](valueText, format, today) : EMPTY_RESULT;

@@ -2,6 +2,7 @@ import Papa from "papaparse";
 
 import { UserFacingError } from "@/lib/domain/errors";
 
+import { hasExportHeaders } from "../export-columns";
 import { countKnownHeaders } from "../mapping/header-matching";
 import { findBest } from "../ranking";
 import { CONTROL_CHARACTERS } from "../sheet";
@@ -46,6 +47,22 @@ function trimBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
 }
 
+/**
+ * Returns the index of the first row in which two unescaped ditto marks (") were parsed as the
+ * quotes of one cell, or -1. That cell starts and ends with a separator, and it either holds a line
+ * break or leaves its row short.
+ */
+function findPairedDittoRow(rows: readonly string[][], delimiter: string): number {
+  if (hasExportHeaders(rows[0] ?? [])) return -1;
+  const isBetweenSeparators = (cell: string): boolean =>
+    (cell.startsWith(delimiter) && (cell.endsWith(delimiter) || cell.endsWith("\n"))) ||
+    (cell.startsWith("\n") && cell.endsWith(delimiter));
+  return rows.findIndex((cells, index) => {
+    const isShortRow = cells.length < (rows[index - 1]?.length ?? 0);
+    return cells.some((cell) => (isShortRow || cell.includes("\n")) && isBetweenSeparators(cell));
+  });
+}
+
 /** Splits CSV or TSV text into rows of cells. */
 export function readDelimitedText(fileText: string): string[][] {
   if (!isDelimitedText(fileText.slice(0, SAMPLE_LENGTH))) throw createFileError("unsupported");
@@ -63,10 +80,11 @@ export function readDelimitedText(fileText: string): string[][] {
   if (meta.truncated && /[^\s,;|"]/.test(rowsText.slice(meta.cursor))) {
     throw createLimitError("rowCount");
   }
-  if (errors[0]) {
-    const rowNumber = (errors[0].row ?? 0) + 1;
+  const strayQuoteIndex = errors[0] ? (errors[0].row ?? 0) : findPairedDittoRow(rows, delimiter);
+  if (strayQuoteIndex >= 0) {
+    const rowNumber = strayQuoteIndex + 1;
     throw new UserFacingError(
-      `papaparse reported ${errors[0].code} in row ${rowNumber}`,
+      `row ${rowNumber} has an unescaped quotation mark`,
       `Row ${rowNumber} has a stray quotation mark ("), so the rows after it can't be told apart. Remove it and try again.`,
     );
   }

@@ -1,10 +1,10 @@
-import { type CellObject, read, SSF, utils, type WorkSheet } from "xlsx";
+import { type CellObject, type Range, read, SSF, utils } from "xlsx";
 
 import { formatExactDecimal } from "@/lib/format/decimal";
 
 import { convertSerialDate } from "../cells/date-parsing";
 import { findCurrencyText } from "../cells/money-parsing";
-import type { Cell, Sheet } from "../sheet";
+import { type Cell, hasContent, type MergedCell, type Sheet } from "../sheet";
 import { assertWithinSheetLimits, PARSED_ROW_COUNT } from "./file-limits";
 
 /** The days between the epochs of the 1900 and 1904 date systems. */
@@ -58,15 +58,16 @@ function createCellConverter(isDate1904: boolean): (cell: CellObject | undefined
   };
 }
 
-/** Repeats text that is merged downwards, such as one distillery beside several bottles. */
-function fillMergedCells(rows: Cell[][], worksheet: WorkSheet): void {
-  for (const { s: start, e: end } of worksheet["!merges"] ?? []) {
-    const cell = rows[start.r]?.[start.c];
-    if (typeof cell !== "string" || start.c !== end.c) continue;
-    for (const cells of rows.slice(start.r + 1, end.r + 1)) {
-      if (cells.length > 0) cells[start.c] = cell;
-    }
-  }
+/** Copies a merged cell to each row of its range that has content, and returns those rows. */
+function fillMergedCell(rows: Cell[][], { s: start, e: end }: Range): MergedCell {
+  const cell = rows[start.r]?.[start.c];
+  const rowNumbers: number[] = [];
+  rows.slice(start.r, end.r + 1).forEach((cells, offset) => {
+    if (cell === undefined || !cells.some(hasContent)) return;
+    cells[start.c] = cell;
+    rowNumbers.push(start.r + offset + 1);
+  });
+  return { columnIndex: start.c, rowNumbers };
 }
 
 /** Returns the visible sheets of an xlsx, xls or ods file. */
@@ -92,7 +93,7 @@ export function readWorkbook(bytes: Uint8Array): Sheet[] {
       assertWithinSheetLimits([cells]);
       return cells;
     });
-    fillMergedCells(rows, worksheet);
-    return { name, rows };
+    const mergedCells = worksheet["!merges"]?.map((range) => fillMergedCell(rows, range));
+    return { name, rows, mergedCells };
   });
 }

@@ -94,6 +94,7 @@ function createFieldGuard<TField extends ImportField>(
 }
 
 export const isAmountField = createFieldGuard(AMOUNT_FIELDS);
+export const isCountField = createFieldGuard(["quantity", "openCount", "sealedCount"]);
 export const isCurrencyField = createFieldGuard(["currency", "valueCurrency", "saleCurrency"]);
 export const isNoteField = createFieldGuard(["notes", "nose", "palate", "finish", "tastingText"]);
 export const isMultiColumnField = createFieldGuard(["name", "notes", "location", "status", "skip"]);

@@ -1,7 +1,8 @@
-import { EXPORT_HEADERS } from "../export-columns";
+import { hasExportHeaders } from "../export-columns";
 import { findBest } from "../ranking";
 import { type Cell, hasContent, type Sheet } from "../sheet";
 import { hasSingleCell, isCaptionRow } from "./captions";
+import { resolveDittoMarks } from "./ditto-marks";
 import { countKnownHeaders } from "./header-matching";
 import { addGroupHeadings, findHeaderRow, formatHeader, isUnitRow } from "./header-row";
 
@@ -79,12 +80,12 @@ function splitAtHeader(
 export function createTable(sheet: Sheet, headerRowNumber: number | null): Table {
   const { headers, rows } = splitAtHeader(sheet, headerRowNumber);
   const singleCellRowCount = rows.filter(({ cells }) => hasSingleCell(cells)).length;
-  const isOwnExport = EXPORT_HEADERS.every((header) => headers.includes(header));
+  const isOwnExport = hasExportHeaders(headers);
   return {
     sheet,
     headerRowNumber,
     headers,
-    rows,
+    rows: isOwnExport ? rows : resolveDittoMarks(rows),
     isPlainList: singleCellRowCount > rows.length / 2,
     isOwnExport,
   };

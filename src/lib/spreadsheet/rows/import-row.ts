@@ -3,6 +3,7 @@ import type { FieldValues } from "../mapping/import-fields";
 import type { TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
 import { createRowKeys, type RowKeys } from "./duplicates";
+import { findMergeAmbiguities } from "./merged-cells";
 import {
   findBlockingErrors,
   getRowDetails,
@@ -14,6 +15,7 @@ import { type CellError, createRowReader } from "./row-reader";
 import { findOverflowError, isIgnoredRow, isPossibleHeading } from "./row-structure";
 
 const HEADING_REASON = "Only the name is filled in, so this may be a heading.";
+const CONTINUATION_REASON = "This row is merged with the one above, so it may be the same bottle.";
 
 /** A row that describes one or more identical bottles. */
 export type ImportRow = {
@@ -40,14 +42,16 @@ export function createRowConverter(
 ): (row: TableRow) => ImportRow | undefined {
   const readRow = createRowReader(columns, { today, isVerbatim: mapping.table.isOwnExport });
   const amountColumns = listAmountColumns(columns, mapping.table);
+  const { continuationRowNumbers, sharedColumnIndexes } = findMergeAmbiguities(mapping);
 
   /** Returns why a row that has a name may still be no bottle. */
   function findRowErrors(row: TableRow): CellError[] {
+    if (continuationRowNumbers.has(row.rowNumber)) return [createRowError(CONTINUATION_REASON)];
     return isPossibleHeading(row, mapping.table) ? [createRowError(HEADING_REASON)] : [];
   }
 
   return (row) => {
-    const content = readRow(row);
+    const content = readRow(row, sharedColumnIndexes.get(row.rowNumber));
     if (isIgnoredRow(row, content, mapping.table)) return undefined;
     const overflowError = findOverflowError(row, mapping);
     if (overflowError) content.errors.push(overflowError);

@@ -35,6 +35,7 @@ type ColumnReader = MappedColumn & {
 
 const NAME_POSITIONS = ["prefix", "main", "suffix"];
 const UNKNOWN_CURRENCY_REASON = "Its currency isn't known.";
+const SHARED_CELL_REASON = "It is merged over several rows, so it may be their total.";
 const UNKNOWN_SIZE_REASON = "It needs a bottle size that can hold it.";
 
 /** Most columns repeat a few values, so each different cell is parsed and validated once. */
@@ -144,19 +145,22 @@ export function getColumnCell(
 export function createRowReader(
   columns: readonly MappedColumn[],
   options: ReaderOptions,
-): (row: TableRow) => RowContent {
+): (row: TableRow, sharedColumnIndexes?: readonly number[]) => RowContent {
   const readers = columns
     .map((column) => createColumnReader(column, options))
     .sort((left, right) => getNameOrder(left) - getNameOrder(right));
   const volumeReader = readers.find(({ field }) => field === "remainingMl");
 
-  return (row) => {
+  return (row, sharedColumnIndexes) => {
     const content: RowContent = { values: {}, statuses: [], noteLines: [], errors: [] };
     for (const reader of readers) {
       if (!row.cells[reader.index]) continue;
       const result = reader.read(getColumnCell(row, reader, columns));
+      const isShared = sharedColumnIndexes?.includes(reader.index);
       if ("reason" in result) addError(content, reader, row, result.reason);
-      else if (result.value !== undefined) addValue(content, reader, result.value);
+      else if (result.value === undefined) continue;
+      else if (isShared) addError(content, reader, row, SHARED_CELL_REASON);
+      else addValue(content, reader, result.value);
     }
     rejectAmountsWithoutCurrency(content, readers, row);
     if (volumeReader) convertVolumeToFill(content, volumeReader, row);
