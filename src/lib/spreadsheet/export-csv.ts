@@ -1,9 +1,9 @@
 import Papa from "papaparse";
 
+import { sortByName } from "@/lib/domain/name-order";
 import { createTimeSlicer } from "@/lib/domain/time-slicing";
 import { getLatestValue } from "@/lib/domain/valuation";
 import { type DecimalMark, formatExactDecimal } from "@/lib/format/decimal";
-import { normalizeText } from "@/lib/format/text";
 import type { Bottle } from "@/lib/schemas/bottle";
 
 import { EXPORT_COLUMNS, EXPORT_HEADERS } from "./export-columns";
@@ -12,13 +12,6 @@ import { forEachBatch } from "./scheduling";
 /** Without it, Excel reads the file as Windows-1252. */
 const BYTE_ORDER_MARK = "\ufeff";
 const CELL_GETTERS = Object.values(EXPORT_COLUMNS);
-
-function sortByName(bottles: readonly Bottle[]): Bottle[] {
-  return bottles
-    .map((bottle) => ({ bottle, key: normalizeText(bottle.name) }))
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
-    .map(({ bottle }) => bottle);
-}
 
 function getCells(bottle: Bottle, decimalMark: DecimalMark): (string | undefined)[] {
   const latestValue = getLatestValue(bottle);
