@@ -13,7 +13,7 @@ const QUANTITY_PATTERN =
 const MIN_US_WHISKEY_PROOF = 80;
 
 const SIZE_UNITS: readonly { pattern: RegExp; factorMl: number }[] = [
-  { pattern: /^(ml|millilit(er|re)s?)$/, factorMl: 1 },
+  { pattern: /^(mls?|millilit(er|re)s?)$/, factorMl: 1 },
   { pattern: /^(cl|centilit(er|re)s?)$/, factorMl: 10 },
   { pattern: /^(l|ltr|lit(er|re)s?)$/, factorMl: 1000 },
   { pattern: /^((us)?(fl)?oz|ounces?)$/, factorMl: ML_PER_US_FLUID_OUNCE },

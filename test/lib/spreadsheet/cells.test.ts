@@ -12,6 +12,7 @@ it.each([
   ["Proof", "46%", { strengthAbv: 46 }],
   ["Strength", "101", { strengthAbv: 50.5 }],
   ["Size", "70cl", { sizeMl: 700 }],
+  ["Size", "700 mls", { sizeMl: 700 }],
   ["Size", "1 litre", { sizeMl: 1000 }],
   ["Size", "1.000 ml", { sizeMl: 1000 }],
   ["Size", "1,750 l", { sizeMl: 1750 }],

@@ -24,6 +24,7 @@ it.each([
   ["Cask", "1st-fill", "caskType"],
   ["Finish", "Port", "caskType"],
   ["Hammer Price", "£900", "price"],
+  ["Auction date", "2024-03-01", "purchaseDate"],
   ["Release", "2019", "bottlingYear"],
   ["Remaining", "350", "remainingMl"],
   ["Date added", "2024-03-01", "skip"],
@@ -73,6 +74,20 @@ it("takes expressions that are numbers as part of the name", async () => {
   const { names } = await importContent("Distillery,Expression\nSpringbank,10\nGlenfarclas,105");
 
   expect(names).toEqual(["Springbank 10", "Glenfarclas 105"]);
+});
+
+it.each([
+  ["item codes", "Item,Description\n507,Oban 14\n311,Jura 10"],
+  ["item numbers", "Item,Item description\n1,Oban 14\n2,Jura 10"],
+  ["bottle numbers", "Bottle,Description\n1,Oban 14\n2,Jura 10"],
+])("does not take %s for names", async (_, text) => {
+  expect((await importContent(text)).names).toEqual(["Oban 14", "Jura 10"]);
+});
+
+it("prefers the total paid to the hammer price, which leaves out the fees", async () => {
+  const { bottles } = await importContent("Name,Hammer price,Total paid\nBrora 30,620,694.40");
+
+  expect(bottles[0].purchase.price).toBe(694.4);
 });
 
 it("tells repeated headers apart by the group heading above them", async () => {

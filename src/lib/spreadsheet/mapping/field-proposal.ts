@@ -102,10 +102,17 @@ function areNamesPartial(names: readonly string[], distilleries: readonly string
   return names.length === 0 || (hasAgeStatement && isTypical(names, lacksDistillery));
 }
 
+function isRowNumbering({ samples }: Candidate): boolean {
+  return samples.length > 1 && samples.every((text, index) => Number(text) === index + 1);
+}
+
 function chooseNameColumns(columns: Candidate[]): void {
   const nameColumns = columns.filter(({ field }) => field === "name");
   const mainColumns = nameColumns.filter(({ header }) => getNamePosition(header) === "main");
-  const mainColumn = chooseColumn(mainColumns, "name");
+  const mainColumn = chooseColumn(
+    mainColumns.filter((column) => !isRowNumbering(column)),
+    "name",
+  );
   for (const column of mainColumns) if (column !== mainColumn) column.field = "skip";
 
   const prefixColumn = nameColumns.find(({ header }) => getNamePosition(header) === "prefix");
@@ -114,10 +121,9 @@ function chooseNameColumns(columns: Candidate[]): void {
   if (!areNamesPartial(mainColumn?.samples ?? [], distilleryColumn?.samples ?? [])) return;
 
   const guessedColumn = guessNameColumn(columns);
+  const hasNames = columns.some(({ field, samples }) => field === "name" && samples.length > 0);
   if (distilleryColumn?.samples.length) distilleryColumn.field = "distilleryAndName";
-  else if (guessedColumn && !nameColumns.some(({ samples }) => samples.length > 0)) {
-    guessedColumn.field = "name";
-  }
+  else if (guessedColumn && !hasNames) guessedColumn.field = "name";
 }
 
 /** Proposes one field per column, from the headers and the first cells. */
