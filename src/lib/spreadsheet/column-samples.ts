@@ -6,12 +6,12 @@ import { formatFillPercent } from "@/lib/format/units";
 import { getValueText, readCell } from "./cells/read-cell";
 import type { ImportPreview } from "./import-preview";
 import { formatExcerpt } from "./import-text";
+import { isPossibleHeading } from "./mapping/captions";
 import type { MappedColumn } from "./mapping/columns";
 import { isAmountField, isDateField, isNameField } from "./mapping/import-fields";
 import type { ImportRow } from "./rows/import-row";
 import { toMoney } from "./rows/row-money";
 import { getColumnCell } from "./rows/row-reader";
-import { isPossibleHeading } from "./rows/row-structure";
 import { getCellText } from "./sheet";
 
 export type ColumnSample = { text: string; kind: "value" | "error" | "empty" };
@@ -67,9 +67,9 @@ export function getColumnSample(
 ): ColumnSample {
   const column = columns.find(({ index }) => index === columnIndex);
   const isNameColumn = column !== undefined && isNameField(column.field);
-  const tableRow = table.rows.find((candidate) => {
-    const cell = candidate.cells[columnIndex];
-    return cell && getValueText(cell) && !(isNameColumn && isPossibleHeading(candidate, table));
+  const tableRow = table.rows.find(({ cells }) => {
+    if (!cells[columnIndex] || !getValueText(cells[columnIndex])) return false;
+    return !isNameColumn || !isPossibleHeading(cells, table.medianCellCount);
   });
   if (!tableRow) return { text: "Empty", kind: "empty" };
 

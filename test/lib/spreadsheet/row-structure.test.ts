@@ -61,6 +61,18 @@ describe("a row with only a name", () => {
     expect(plan.rejectedRows).toMatchObject([{ rowNumber: 2, errors: [HEADING_ERROR] }]);
   });
 
+  it.each(["FALSE", "£0.00", "#DIV/0!"])("is listed beside a filled-down %s", async (cell) => {
+    const { plan } = await importContent(`Name,ABV,Check\nTop shelf,,${cell}\nOban,43,${cell}`);
+
+    expect(plan.rejectedRows).toMatchObject([{ rowNumber: 2, errors: [HEADING_ERROR] }]);
+  });
+
+  it("is a bottle in a list of names and checkboxes", async () => {
+    const { names } = await importContent("Name,Open\nOban,FALSE\nJura,TRUE\nArran,TRUE");
+
+    expect(names).toEqual(["Oban", "Jura", "Arran"]);
+  });
+
   it("is a bottle in a list of mostly names", async () => {
     const { names } = await importContent("Name,Notes\nOban 14,gift\nArran 10,\nJura 10,");
 
@@ -75,6 +87,26 @@ describe("a row with only a name", () => {
     const { preview } = await importContent(sectionedBytes);
 
     expect(getColumnSample(preview, 0, {}).text).toBe("Springbank 18");
+  });
+});
+
+describe("two tables in one sheet", () => {
+  const text = "Name,Age,ABV,\nOban,14,43,\n,,,\nName,Age,Proof,Batch\nBasil Hayden,8,80,22A";
+
+  it("keeps the first table when the second has more headers", async () => {
+    expect((await importContent(text)).names).toContain("Oban");
+  });
+
+  it("lists a cell of the second table whose header differs", async () => {
+    const errors = [{ text: "80", reason: "Row 4 gives this column a different heading." }];
+
+    expect((await importContent(text)).plan.rejectedRows).toMatchObject([{ rowNumber: 5, errors }]);
+  });
+
+  it("reads both when their headers are the same", async () => {
+    const { names } = await importContent("Name,Age\nOban,14\n\nNAME,AGE\nJura,10");
+
+    expect(names).toEqual(["Oban", "Jura"]);
   });
 });
 

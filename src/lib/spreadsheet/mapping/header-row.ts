@@ -11,6 +11,7 @@ import {
 import { countKnownHeaders, matchHeader } from "./header-matching";
 import type { TableRow } from "./table";
 
+export const MIN_KNOWN_HEADER_COUNT = 2;
 const UNIT_TEXT =
   /^[([]?(ml|cl|l|oz|% ?(vol|abv)?|proof|years?|yrs|jahre|[dmytj]+([./-][dmytj]+)+|[dmytj]{4,8}|-+)[)\]]?$/i;
 const BRACKETED_TEXT = /^[([][^\d]*[)\]]$/;
@@ -28,12 +29,28 @@ function findUnknownHeader(rows: readonly TableRow[]): TableRow | undefined {
   return countKnownHeaders(row.cells) > 0 || (isAboveNumber && !hasDataKeyword) ? row : undefined;
 }
 
+export function isSameHeader(left: Cell | undefined, right: Cell | undefined): boolean {
+  return getCellText(left).trim().toLowerCase() === getCellText(right).trim().toLowerCase();
+}
+
+/** Returns whether `row` heads another table above or below that of `headerRow`. */
+export function isStackedHeader({ rowNumber, cells }: TableRow, headerRow: TableRow): boolean {
+  // An adjacent row is the other half of a header with two rows.
+  if (Math.abs(rowNumber - headerRow.rowNumber) <= 1 || cells.some(isNumericCell)) return false;
+  const sharedCells = cells.filter((cell, index) => isSameHeader(cell, headerRow.cells[index]));
+  return countKnownHeaders(sharedCells) >= MIN_KNOWN_HEADER_COUNT;
+}
+
 export function findHeaderRow(rows: readonly TableRow[]): TableRow | undefined {
   const bestRow = findBest(rows, ({ cells }) => [
     countKnownHeaders(cells),
     Number(!cells.some(isNumericCell)),
   ]);
-  return bestRow && countKnownHeaders(bestRow.cells) >= 2 ? bestRow : findUnknownHeader(rows);
+  if (!bestRow || countKnownHeaders(bestRow.cells) < MIN_KNOWN_HEADER_COUNT) {
+    return findUnknownHeader(rows);
+  }
+  // Rows above the header are not imported, so the first of several tables provides it.
+  return rows.find((row) => row === bestRow || isStackedHeader(row, bestRow));
 }
 
 export function isUnitRow(row: TableRow): boolean {

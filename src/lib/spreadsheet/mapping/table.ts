@@ -1,10 +1,16 @@
 import { hasExportHeaders } from "../export-columns";
 import { findBest } from "../ranking";
 import { type Cell, hasContent, type Sheet } from "../sheet";
-import { hasSingleCell, isCaptionRow } from "./captions";
+import { getMedianCellCount, hasSingleCell, isCaptionRow } from "./captions";
 import { resolveDittoMarks } from "./ditto-marks";
 import { countKnownHeaders } from "./header-matching";
-import { addGroupHeadings, findHeaderRow, formatHeader, isUnitRow } from "./header-row";
+import {
+  addGroupHeadings,
+  findHeaderRow,
+  formatHeader,
+  isUnitRow,
+  MIN_KNOWN_HEADER_COUNT,
+} from "./header-row";
 
 /** `rowNumber` is the number that a spreadsheet program shows. */
 export type TableRow = { rowNumber: number; cells: readonly Cell[] };
@@ -15,10 +21,10 @@ export type Table = {
   headerRowNumber: number | null;
   /** One per column; empty for a column without a header. */
   headers: readonly string[];
-  /** The rows with content below the header, without captions. */
+  /** The rows with content below the header, without captions and with ditto marks resolved. */
   rows: readonly TableRow[];
-  /** True if most rows have one cell. Such a row is then a bottle, and otherwise may be a heading. */
-  isPlainList: boolean;
+  /** The number of cells with content in a typical row. It is 1 in a plain list of names. */
+  medianCellCount: number;
   isOwnExport: boolean;
 };
 
@@ -44,7 +50,7 @@ function countColumns(rows: readonly Pick<TableRow, "cells">[]): number {
   return rows.reduce((count, { cells }) => Math.max(count, cells.findLastIndex(hasContent) + 1), 0);
 }
 
-/** Leaves out the only rows with one cell, if they are a few at the top and an empty row follows. */
+/** Drops the leading one-cell rows, if an empty row follows them and every later row has more. */
 function skipTitleRows(sheet: Sheet, rows: readonly TableRow[]): readonly TableRow[] {
   const titleRowCount = rows.findIndex(({ cells }) => !hasSingleCell(cells));
   const lastTitleRow = rows[titleRowCount - 1];
@@ -79,16 +85,20 @@ function splitAtHeader(
 
 export function createTable(sheet: Sheet, headerRowNumber: number | null): Table {
   const { headers, rows } = splitAtHeader(sheet, headerRowNumber);
-  const singleCellRowCount = rows.filter(({ cells }) => hasSingleCell(cells)).length;
   const isOwnExport = hasExportHeaders(headers);
   return {
     sheet,
     headerRowNumber,
     headers,
     rows: isOwnExport ? rows : resolveDittoMarks(rows),
-    isPlainList: singleCellRowCount > rows.length / 2,
+    medianCellCount: getMedianCellCount(rows),
     isOwnExport,
   };
+}
+
+export function getHeaderRow({ sheet, headerRowNumber }: Table): TableRow | undefined {
+  if (headerRowNumber === null) return undefined;
+  return { rowNumber: headerRowNumber, cells: sheet.rows[headerRowNumber - 1] ?? [] };
 }
 
 /** Returns the table of `sheet` under its most likely header row. */
@@ -99,7 +109,7 @@ export function detectTable(sheet: Sheet): Table {
 /** Returns the table of the sheet that most likely lists the collection. */
 export function findBottleTable(sheets: readonly Sheet[]): Table {
   const table = findBest(sheets.map(detectTable), ({ sheet, headers, rows }) => [
-    Number(countKnownHeaders(headers) >= 2),
+    Number(countKnownHeaders(headers) >= MIN_KNOWN_HEADER_COUNT),
     Number(rows.length > 0),
     Number(!WISHLIST_SHEET_NAME.test(sheet.name)),
     Math.min(countKnownHeaders(headers), 4),

@@ -3,7 +3,7 @@ import type { FieldValues } from "../mapping/import-fields";
 import type { TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
 import { createRowKeys, type RowKeys } from "./duplicates";
-import { findMergeAmbiguities } from "./merged-cells";
+import { createLayoutChecks } from "./layout-checks";
 import {
   findBlockingErrors,
   getRowDetails,
@@ -12,10 +12,7 @@ import {
 } from "./row-details";
 import { getRowAmounts, listAmountColumns, type RowAmounts } from "./row-money";
 import { type CellError, createRowReader } from "./row-reader";
-import { findOverflowError, isIgnoredRow, isPossibleHeading } from "./row-structure";
-
-const HEADING_REASON = "Only the name is filled in, so this may be a heading.";
-const CONTINUATION_REASON = "This row is merged with the one above, so it may be the same bottle.";
+import { findOverflowError, isIgnoredRow } from "./row-structure";
 
 /** A row that describes one or more identical bottles. */
 export type ImportRow = {
@@ -30,28 +27,24 @@ export type ImportRow = {
   keys: RowKeys;
 };
 
-function createRowError(reason: string): CellError {
-  return { field: "name", label: "", text: "", reason };
-}
-
 /** Returns a function that converts a table row, or returns undefined for a row that is no bottle. */
 export function createRowConverter(
   mapping: TableMapping,
   columns: readonly MappedColumn[],
   today: string,
 ): (row: TableRow) => ImportRow | undefined {
-  const readRow = createRowReader(columns, { today, isVerbatim: mapping.table.isOwnExport });
+  const { checkRow, checkCell } = createLayoutChecks(mapping);
+  const readerOptions = { today, isVerbatim: mapping.table.isOwnExport };
+  const readRow = createRowReader(columns, readerOptions, checkCell);
   const amountColumns = listAmountColumns(columns, mapping.table);
-  const { continuationRowNumbers, sharedColumnIndexes } = findMergeAmbiguities(mapping);
 
-  /** Returns why a row that has a name may still be no bottle. */
-  function findRowErrors(row: TableRow): CellError[] {
-    if (continuationRowNumbers.has(row.rowNumber)) return [createRowError(CONTINUATION_REASON)];
-    return isPossibleHeading(row, mapping.table) ? [createRowError(HEADING_REASON)] : [];
+  function findLayoutErrors(row: TableRow): CellError[] {
+    const reason = checkRow(row);
+    return reason ? [{ field: "name", label: "", text: "", reason }] : [];
   }
 
   return (row) => {
-    const content = readRow(row, sharedColumnIndexes.get(row.rowNumber));
+    const content = readRow(row);
     if (isIgnoredRow(row, content, mapping.table)) return undefined;
     const overflowError = findOverflowError(row, mapping);
     if (overflowError) content.errors.push(overflowError);
@@ -59,7 +52,7 @@ export function createRowConverter(
     const { values } = content;
     const details = getRowDetails(content);
     const blockingErrors = findBlockingErrors(details, content);
-    const rowErrors = details.name === "" ? [] : findRowErrors(row);
+    const layoutErrors = details.name === "" ? [] : findLayoutErrors(row);
     // A quantity of 0 records one bottle that has been drunk.
     const quantity = Math.max(1, getStatedQuantity(values));
     const amounts = getRowAmounts(values, quantity, amountColumns);
@@ -70,7 +63,7 @@ export function createRowConverter(
       details,
       values,
       amounts,
-      errors: blockingErrors.concat(content.errors, rowErrors),
+      errors: blockingErrors.concat(content.errors, layoutErrors),
       isImportable: details.name !== "" && blockingErrors.length === 0,
       keys: createRowKeys(row.cells, details, purchase),
     };

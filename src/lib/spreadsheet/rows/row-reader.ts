@@ -13,6 +13,7 @@ import {
 } from "../mapping/import-fields";
 import type { TableRow } from "../mapping/table";
 import { type Cell, getCellText, normalizeLine } from "../sheet";
+import type { LayoutChecks } from "./layout-checks";
 
 /** A cell that cannot be imported. `label` names its column, and `reason` is shown to the user. */
 export type CellError = { field: MappedField; label: string; text: string; reason: string };
@@ -35,7 +36,6 @@ type ColumnReader = MappedColumn & {
 
 const NAME_POSITIONS = ["prefix", "main", "suffix"];
 const UNKNOWN_CURRENCY_REASON = "Its currency isn't known.";
-const SHARED_CELL_REASON = "It is merged over several rows, so it may be their total.";
 const UNKNOWN_SIZE_REASON = "It needs a bottle size that can hold it.";
 
 /** Most columns repeat a few values, so each different cell is parsed and validated once. */
@@ -145,21 +145,22 @@ export function getColumnCell(
 export function createRowReader(
   columns: readonly MappedColumn[],
   options: ReaderOptions,
-): (row: TableRow, sharedColumnIndexes?: readonly number[]) => RowContent {
+  checkCell: LayoutChecks["checkCell"],
+): (row: TableRow) => RowContent {
   const readers = columns
     .map((column) => createColumnReader(column, options))
     .sort((left, right) => getNameOrder(left) - getNameOrder(right));
   const volumeReader = readers.find(({ field }) => field === "remainingMl");
 
-  return (row, sharedColumnIndexes) => {
+  return (row) => {
     const content: RowContent = { values: {}, statuses: [], noteLines: [], errors: [] };
     for (const reader of readers) {
       if (!row.cells[reader.index]) continue;
       const result = reader.read(getColumnCell(row, reader, columns));
-      const isShared = sharedColumnIndexes?.includes(reader.index);
-      if ("reason" in result) addError(content, reader, row, result.reason);
-      else if (result.value === undefined) continue;
-      else if (isShared) addError(content, reader, row, SHARED_CELL_REASON);
+      if ("value" in result && result.value === undefined) continue;
+      const layoutReason = checkCell(row, reader.index);
+      if (layoutReason) addError(content, reader, row, layoutReason);
+      else if ("reason" in result) addError(content, reader, row, result.reason);
       else addValue(content, reader, result.value);
     }
     rejectAmountsWithoutCurrency(content, readers, row);

@@ -1,8 +1,8 @@
-import { hasSingleCell } from "../mapping/captions";
+import { isSameHeader, isStackedHeader } from "../mapping/header-row";
 import { AMOUNT_FIELDS } from "../mapping/import-fields";
-import type { Table, TableRow } from "../mapping/table";
+import { getHeaderRow, type Table, type TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
-import { type Cell, getCellText, getCellTexts, hasContent, isNumericCell } from "../sheet";
+import { type Cell, getCellTexts, hasContent, isNumericCell } from "../sheet";
 import type { CellError, RowContent } from "./row-reader";
 
 const TOTAL_WORD = "((grand|sub)[ -]?)?totals?|sum|average|(gesamt|zwischen)?summe|(ins)?gesamt";
@@ -29,11 +29,11 @@ const TOTAL_ROW_FIELDS: readonly string[] = [
   "currency",
 ];
 
-function isRepeatedHeader({ cells }: TableRow, { sheet, headerRowNumber }: Table): boolean {
-  const headerCells = headerRowNumber === null ? undefined : sheet.rows[headerRowNumber - 1];
-  return (
-    headerCells?.every((cell, index) => getCellText(cell) === getCellText(cells[index])) ?? false
-  );
+function isRepeatedHeader(row: TableRow, table: Table): boolean {
+  const headerRow = getHeaderRow(table);
+  if (!headerRow) return false;
+  const isIdentical = headerRow.cells.every((cell, index) => isSameHeader(cell, row.cells[index]));
+  return isIdentical || isStackedHeader(row, headerRow);
 }
 
 function hasTotalLabel(cells: readonly Cell[]): boolean {
@@ -80,16 +80,11 @@ export function isIgnoredRow(row: TableRow, content: RowContent, table: Table): 
   return isEmptyRow(content) || isRepeatedHeader(row, table) || isTotalRow(row, content, table);
 }
 
-/** Returns whether a row can be either a heading such as "Top shelf" or a bottle with only a name. */
-export function isPossibleHeading({ cells }: TableRow, { isPlainList }: Table): boolean {
-  return !isPlainList && hasSingleCell(cells);
-}
-
 /** Reports cells past the end of a CSV header, which an unquoted separator pushes there. */
 export function findOverflowError(row: TableRow, mapping: TableMapping): CellError | undefined {
-  const { sheet, headerRowNumber } = mapping.table;
-  if (!sheet.isDelimitedText || headerRowNumber === null) return undefined;
-  const headerLength = sheet.rows[headerRowNumber - 1]?.length ?? 0;
+  const headerRow = getHeaderRow(mapping.table);
+  if (!mapping.table.sheet.isDelimitedText || !headerRow) return undefined;
+  const headerLength = headerRow.cells.length;
   if (row.cells.length <= headerLength) return undefined;
 
   const cells = row.cells.filter(

@@ -1,0 +1,39 @@
+import { isPossibleHeading } from "../mapping/captions";
+import type { TableRow } from "../mapping/table";
+import type { TableMapping } from "../mapping/table-mapping";
+import { findHeaderChanges } from "./changed-headers";
+import { findMergeAmbiguities } from "./merged-cells";
+
+/** Each check returns the reason shown to the user if the sheet's layout leaves two readings. */
+export type LayoutChecks = {
+  checkRow: (row: TableRow) => string | undefined;
+  checkCell: (row: TableRow, columnIndex: number) => string | undefined;
+};
+
+export function createLayoutChecks(mapping: TableMapping): LayoutChecks {
+  const { continuationRowNumbers, sharedColumnIndexes } = findMergeAmbiguities(mapping);
+  const headerChanges = findHeaderChanges(mapping.table);
+
+  function checkRow({ rowNumber, cells }: TableRow): string | undefined {
+    if (continuationRowNumbers.has(rowNumber)) {
+      return "This row is merged with the one above, so it may be the same bottle.";
+    }
+    if (isPossibleHeading(cells, mapping.table.medianCellCount)) {
+      return "Only the name is filled in, so this may be a heading.";
+    }
+    return undefined;
+  }
+
+  function checkCell({ rowNumber }: TableRow, columnIndex: number): string | undefined {
+    if (sharedColumnIndexes.get(rowNumber)?.includes(columnIndex)) {
+      return "It is merged over several rows, so it may be their total.";
+    }
+    const headerChange = headerChanges.get(rowNumber);
+    if (headerChange?.columnIndexes.includes(columnIndex)) {
+      return `Row ${headerChange.rowNumber} gives this column a different heading.`;
+    }
+    return undefined;
+  }
+
+  return { checkRow, checkCell };
+}
