@@ -35,6 +35,12 @@ testScreenState("insights-breakdowns", {
   mainAction: /^Above price paid/,
 });
 
+testScreenState("insights-regions", {
+  url,
+  prepare: (page) => scrollToHeading(page, "By region"),
+  mainAction: /^Islay/,
+});
+
 testScreenState("insights-categories", {
   url,
   prepare: (page) => scrollToHeading(page, "By category"),

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsExtraLargeText, useIsLargeText } from "@/hooks/use-is-large-text";
 import { spacing } from "@/styles/tokens";
 
 import { AppText } from "./AppText";
@@ -33,6 +33,7 @@ export function ListRow({
   isDisabled = false,
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isExtraLargeText = useIsExtraLargeText();
   const isStacked = isLargeText && role === "switch";
   const chevron = !isLargeText && <Icon name="chevron-right" color="onSurfaceVariant" />;
   return (
@@ -44,7 +45,7 @@ export function ListRow({
       onPress={() => onPress()}
       style={[
         styles.row,
-        isLargeText && styles.narrowPadding,
+        isExtraLargeText && styles.narrowPadding,
         isStacked && styles.stacked,
         isDisabled && styles.disabled,
       ]}

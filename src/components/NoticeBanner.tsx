@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsExtraLargeText, useIsLargeText } from "@/hooks/use-is-large-text";
 import { useColors } from "@/styles/theme";
 import { radii, spacing } from "@/styles/tokens";
 
@@ -30,6 +30,7 @@ type NoticeBannerProps = {
 export function NoticeBanner({ kind, title, message, action }: NoticeBannerProps): ReactNode {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const isExtraLargeText = useIsExtraLargeText();
   const { tone, icon } = KIND_APPEARANCES[kind];
   const { content, background } = TONE_COLORS[tone];
   useAnnouncement(kind === "info" ? undefined : title);
@@ -39,7 +40,7 @@ export function NoticeBanner({ kind, title, message, action }: NoticeBannerProps
       role={kind === "error" ? "alert" : undefined}
       style={[
         styles.banner,
-        isLargeText && styles.narrowPadding,
+        isExtraLargeText && styles.narrowPadding,
         { backgroundColor: colors[background] },
       ]}
     >

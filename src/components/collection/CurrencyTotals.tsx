@@ -13,20 +13,25 @@ import { SCREEN_PADDING, spacing } from "@/styles/tokens";
 const AMOUNT_CHARACTER_WIDTH = 12;
 const CAPTION_WIDTH = 88;
 
-/** Returns whether the totals fit side by side at this screen width and text size. */
-function useFitsInColumns(amountTexts: readonly string[]): boolean {
+/** Returns the most compact layout in which every total fits at this screen width and text size. */
+function useTotalLayout(amountTexts: readonly string[]): "column" | "line" | "stack" {
   const { width, fontScale } = useWindowDimensions();
-  const requiredWidth = amountTexts
-    .map((text) => Math.max(CAPTION_WIDTH, text.length * AMOUNT_CHARACTER_WIDTH))
-    .reduce((sum, textWidth) => sum + textWidth * fontScale + 2 * spacing.md, 0);
-  return requiredWidth <= width - 2 * SCREEN_PADDING;
+  const cardWidth = width - 2 * SCREEN_PADDING;
+  const getPaddedWidth = (textWidth: number): number => textWidth * fontScale + 2 * spacing.md;
+  const amountWidths = amountTexts.map((text) => text.length * AMOUNT_CHARACTER_WIDTH);
+  const columnsWidth = amountWidths
+    .map((amountWidth) => getPaddedWidth(Math.max(CAPTION_WIDTH, amountWidth)))
+    .reduce((sum, columnWidth) => sum + columnWidth, 0);
+  if (columnsWidth <= cardWidth) return "column";
+  return getPaddedWidth(Math.max(...amountWidths) + CAPTION_WIDTH) <= cardWidth ? "line" : "stack";
 }
 
-/** The totals as columns or, when those do not fit, as one line each. */
+/** The totals as columns or, when those do not fit, one below the other. */
 export function CurrencyTotals({ totals }: { totals: readonly CurrencyTotal[] }): ReactNode {
   const styles = useStyles();
   const { formatMoney } = useFormatters();
-  const hasColumns = useFitsInColumns(totals.map(formatMoney));
+  const layout = useTotalLayout(totals.map(formatMoney));
+  const hasColumns = layout === "column";
   const dividerStyle = hasColumns ? styles.leftDivider : styles.topDivider;
   return (
     <View style={hasColumns ? styles.columns : styles.lines}>
@@ -38,7 +43,7 @@ export function CurrencyTotals({ totals }: { totals: readonly CurrencyTotal[] })
             accessible
             role="group"
             aria-label={`${total.currency} total: ${formatMoney(total)} for ${countText}`}
-            style={[hasColumns ? styles.column : styles.line, index > 0 && dividerStyle]}
+            style={[styles[layout], index > 0 && dividerStyle]}
           >
             <AmountText variant={hasColumns ? "title" : "heading"}>{formatMoney(total)}</AmountText>
             <AppText variant="secondary" style={styles.caption}>
@@ -68,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
     paddingVertical: 6,
   },
+  stack: { paddingVertical: 6 },
   leftDivider: { borderLeftWidth: 1, borderLeftColor: colors.outlineVariant },
   topDivider: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
   caption: { maxWidth: "100%", fontSize: 12 },

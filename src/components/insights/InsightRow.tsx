@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AmountText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useShowInCollection } from "@/hooks/use-show-in-collection";
 import type { FilterCriterion } from "@/lib/domain/collection-filter";
 import { formatCount } from "@/lib/format/text";
@@ -33,8 +34,14 @@ export function InsightRow({
   children,
 }: InsightRowProps): ReactNode {
   const showInCollection = useShowInCollection();
+  const isStacked = useIsLargeText();
   const countText = formatCount(bottleCount, "bottle");
   const isLegendRow = swatchColor !== undefined;
+  const count = (
+    <AppText variant="secondary" style={styles.text}>
+      {countText}
+    </AppText>
+  );
   return (
     <Touchable
       aria-label={[label, countText, amountText].filter(Boolean).join(", ")}
@@ -44,14 +51,19 @@ export function InsightRow({
       <View style={styles.line}>
         {isLegendRow && <View style={[styles.swatch, { backgroundColor: swatchColor }]} />}
         <View style={[styles.line, styles.figures]}>
-          <View style={[styles.text, !isLegendRow && [styles.line, styles.wrapping]]}>
+          <View
+            style={[
+              styles.text,
+              !isLegendRow && [styles.line, styles.wrapping],
+              isStacked && styles.fullWidth,
+            ]}
+          >
             <AppText variant="secondaryStrong" style={styles.text}>
               {label}
             </AppText>
-            <AppText variant="secondary" style={styles.text}>
-              {countText}
-            </AppText>
+            {!isStacked && count}
           </View>
+          {isStacked && count}
           {amountText === undefined ? (
             <AppText variant="secondary">–</AppText>
           ) : (
@@ -78,6 +90,7 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
   wrapping: { flexWrap: "wrap" },
+  fullWidth: { width: "100%" },
   figures: { flex: 1, flexWrap: "wrap", justifyContent: "space-between" },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: SWATCH_SIZE / 2 },
   text: { maxWidth: "100%" },

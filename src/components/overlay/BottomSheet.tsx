@@ -122,7 +122,7 @@ export function BottomSheet({
               <ScrollView ref={scrollViewRef} bounces={false} keyboardShouldPersistTaps="handled">
                 <View ref={contentRef} collapsable={false}>
                   {doesHeadingScroll && heading}
-                  <View style={styles.content}>
+                  <View style={[styles.content, Boolean(footer) && styles.contentAboveFooter]}>
                     <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
                   </View>
                 </View>
@@ -158,5 +158,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   heading: { paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.xs },
   content: { gap: spacing.lg, padding: SCREEN_PADDING, paddingTop: spacing.md },
-  footer: { gap: spacing.xs, paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.md },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 }));

@@ -12,7 +12,7 @@ import { radii, spacing } from "@/styles/tokens";
 import { Backdrop } from "./Backdrop";
 import { ModalOverlay } from "./ModalOverlay";
 
-/** Shows the question passed to requestConfirmation. */
+/** Shows the question passed to requestConfirmation. Long text scrolls above both buttons. */
 export function ConfirmationDialog(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -25,11 +25,13 @@ export function ConfirmationDialog(): ReactNode {
     <ModalOverlay label={title} onDismiss={() => resolve(false)}>
       <View style={[styles.container, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Backdrop onPress={() => resolve(false)} />
-        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-          {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
+        <View style={styles.dialog}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
+          </ScrollView>
           <View style={styles.actions}>
             <ActionButton
               variant={confirmation.isDestructive ? "destructive" : "filled"}
@@ -38,7 +40,7 @@ export function ConfirmationDialog(): ReactNode {
             />
             <ActionButton variant="text" label={cancelLabel} onPress={() => resolve(false)} />
           </View>
-        </ScrollView>
+        </View>
       </View>
     </ModalOverlay>
   );
@@ -52,7 +54,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: "hidden",
     width: "100%",
     maxWidth: 340,
     marginVertical: spacing.lg,
@@ -60,5 +63,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
-  actions: { gap: spacing.xs, marginTop: spacing.md },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 }));
