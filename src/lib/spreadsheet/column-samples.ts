@@ -6,12 +6,14 @@ import { formatFillPercent } from "@/lib/format/units";
 import { getValueText, readCell } from "./cells/read-cell";
 import type { ImportPreview } from "./import-preview";
 import { formatExcerpt } from "./import-text";
-import { isPossibleHeading } from "./mapping/captions";
 import type { MappedColumn } from "./mapping/columns";
 import { isAmountField, isDateField, isNameField } from "./mapping/import-fields";
+import type { TableRow } from "./mapping/table";
+import type { TableMapping } from "./mapping/table-mapping";
 import type { ImportRow } from "./rows/import-row";
 import { toMoney } from "./rows/row-money";
 import { getColumnCell } from "./rows/row-reader";
+import { createHeadingPredicate } from "./rows/section-headings";
 import { getCellText } from "./sheet";
 
 export type ColumnSample = { text: string; kind: "value" | "error" | "empty" };
@@ -59,26 +61,32 @@ function formatValue(
   }
 }
 
+/** Returns the first row with a value in the column. A possible heading is no sample of a name. */
+function findSampleRow(mapping: TableMapping, columnIndex: number): TableRow | undefined {
+  const { table, fields } = mapping;
+  const hasValue = ({ cells }: TableRow): boolean =>
+    Boolean(cells[columnIndex] && getValueText(cells[columnIndex]));
+  if (!isNameField(fields[columnIndex] ?? "skip")) return table.rows.find(hasValue);
+  const isPossibleHeading = createHeadingPredicate(mapping);
+  return table.rows.find((row) => hasValue(row) && !isPossibleHeading(row));
+}
+
 /** Describes the first value of a column as it will be read, such as "70cl → 700 ml". */
 export function getColumnSample(
-  { mapping: { table }, columns, rows, today }: ImportPreview,
+  { mapping, columns, rows, today }: ImportPreview,
   columnIndex: number,
   options: SampleOptions,
 ): ColumnSample {
-  const column = columns.find(({ index }) => index === columnIndex);
-  const isNameColumn = column !== undefined && isNameField(column.field);
-  const tableRow = table.rows.find(({ cells }) => {
-    if (!cells[columnIndex] || !getValueText(cells[columnIndex])) return false;
-    return !isNameColumn || !isPossibleHeading(cells, table.medianCellCount);
-  });
+  const tableRow = findSampleRow(mapping, columnIndex);
   if (!tableRow) return { text: "Empty", kind: "empty" };
 
   const cellText = formatExcerpt(getCellText(tableRow.cells[columnIndex]));
+  const column = columns.find(({ index }) => index === columnIndex);
   const row = column && rows.find(({ rowNumber }) => rowNumber === tableRow.rowNumber);
   if (!column || !row) return { text: cellText, kind: "value" };
 
   const cell = getColumnCell(tableRow, column, columns);
-  const result = readCell(cell, { ...column, today, isVerbatim: table.isOwnExport });
+  const result = readCell(cell, { ...column, today, isVerbatim: mapping.table.isOwnExport });
   if ("reason" in result) {
     return {
       text: `${cellText} → ${result.reason}`,

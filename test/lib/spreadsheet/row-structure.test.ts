@@ -67,6 +67,15 @@ describe("a row with only a name", () => {
     expect(plan.rejectedRows).toMatchObject([{ rowNumber: 2, errors: [HEADING_ERROR] }]);
   });
 
+  it.each([
+    ["beside a row number", "#,Name,ABV\n1,Top shelf,\n2,Oban,43"],
+    ["when no other column is mapped", "Name,Peat\nTop shelf,\nOban,light"],
+  ])("is listed %s", async (_, text) => {
+    const { plan } = await importContent(text);
+
+    expect(plan.rejectedRows).toMatchObject([{ rowNumber: 2, errors: [HEADING_ERROR] }]);
+  });
+
   it("is a bottle in a list of names and checkboxes", async () => {
     const { names } = await importContent("Name,Open\nOban,FALSE\nJura,TRUE\nArran,TRUE");
 

@@ -1,7 +1,7 @@
 import { hasExportHeaders } from "../export-columns";
 import { findBest } from "../ranking";
 import { type Cell, hasContent, type Sheet } from "../sheet";
-import { getMedianCellCount, hasSingleCell, isCaptionRow } from "./captions";
+import { hasSingleCell, isCaptionRow } from "./captions";
 import { resolveDittoMarks } from "./ditto-marks";
 import { countKnownHeaders } from "./header-matching";
 import {
@@ -23,8 +23,6 @@ export type Table = {
   headers: readonly string[];
   /** The rows with content below the header, without captions and with ditto marks resolved. */
   rows: readonly TableRow[];
-  /** The number of cells with content in a typical row. It is 1 in a plain list of names. */
-  medianCellCount: number;
   isOwnExport: boolean;
 };
 
@@ -91,7 +89,6 @@ export function createTable(sheet: Sheet, headerRowNumber: number | null): Table
     headerRowNumber,
     headers,
     rows: isOwnExport ? rows : resolveDittoMarks(rows),
-    medianCellCount: getMedianCellCount(rows),
     isOwnExport,
   };
 }

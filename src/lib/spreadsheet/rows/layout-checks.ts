@@ -1,8 +1,8 @@
-import { isPossibleHeading } from "../mapping/captions";
 import type { TableRow } from "../mapping/table";
 import type { TableMapping } from "../mapping/table-mapping";
 import { findHeaderChanges } from "./changed-headers";
 import { findMergeAmbiguities } from "./merged-cells";
+import { createHeadingPredicate } from "./section-headings";
 
 /** Each check returns the reason shown to the user if the sheet's layout leaves two readings. */
 export type LayoutChecks = {
@@ -13,12 +13,13 @@ export type LayoutChecks = {
 export function createLayoutChecks(mapping: TableMapping): LayoutChecks {
   const { continuationRowNumbers, sharedColumnIndexes } = findMergeAmbiguities(mapping);
   const headerChanges = findHeaderChanges(mapping.table);
+  const isPossibleHeading = createHeadingPredicate(mapping);
 
-  function checkRow({ rowNumber, cells }: TableRow): string | undefined {
-    if (continuationRowNumbers.has(rowNumber)) {
+  function checkRow(row: TableRow): string | undefined {
+    if (continuationRowNumbers.has(row.rowNumber)) {
       return "This row is merged with the one above, so it may be the same bottle.";
     }
-    if (isPossibleHeading(cells, mapping.table.medianCellCount)) {
+    if (isPossibleHeading(row)) {
       return "Only the name is filled in, so this may be a heading.";
     }
     return undefined;
