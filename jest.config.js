@@ -36,8 +36,9 @@ module.exports = {
   // The first test of a run pays for a cold transform cache.
   testTimeout: 400_000,
   maxWorkers: "100%",
-  // A worker retains each copy of the app that it has loaded, and slows down as they add up.
-  workerIdleMemoryLimit: "1GB",
+  // With Node's --expose-gc, this collects garbage after each file. Otherwise a worker accumulates
+  // copies of the app, and releasing their memory takes longer than Jest's 500 ms exit timeout.
+  logHeapUsage: true,
   projects: [
     {
       ...sharedOptions,
