@@ -31,6 +31,7 @@ import {
   parseCurrency,
   type ParsedAmount,
 } from "./money-parsing";
+import { parseStatusWithRemark } from "./status-remark";
 
 /** What a column's header and cells say about reading it. Each property has a default. */
 export type ColumnFormat = {
@@ -99,7 +100,9 @@ function readAmount(text: string, format: ColumnFormat): ReadResult<ParsedAmount
 
 function parseStatusCell(text: string, { headerStatus }: ColumnFormat): StatusKeyword | null {
   const isYes = parseBoolean(text);
-  if (isYes === null || !headerStatus) return parseStatus(text);
+  if (isYes === null || !headerStatus) {
+    return parseStatus(text) ?? parseStatusWithRemark(text)?.status ?? null;
+  }
   return isYes ? headerStatus : (NEGATED_STATUSES[headerStatus] ?? "owned");
 }
 

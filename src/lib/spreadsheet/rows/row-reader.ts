@@ -2,6 +2,7 @@ import { normalizeText } from "@/lib/format/text";
 
 import type { StatusKeyword } from "../cells/keyword-parsing";
 import { type CellResult, getValueText, readCell } from "../cells/read-cell";
+import { parseStatusWithRemark } from "../cells/status-remark";
 import type { MappedColumn } from "../mapping/columns";
 import { getNamePosition, matchHeader } from "../mapping/header-matching";
 import {
@@ -68,7 +69,16 @@ function joinNameParts(name: string | undefined, part: string): string {
   return paddedName.includes(paddedPart) ? name : `${name} ${part}`;
 }
 
-function addValue(content: RowContent, reader: ColumnReader, value: unknown): void {
+/** Keeps a status cell that has a remark in the notes. A fill level column overrides the remark. */
+function addStatusRemark(content: RowContent, { label, index }: ColumnReader, row: TableRow): void {
+  const cell = row.cells[index];
+  const statusWithRemark = parseStatusWithRemark(getValueText(cell));
+  if (!statusWithRemark) return;
+  content.values.fillPercent ??= statusWithRemark.fillPercent;
+  content.noteLines.push(`${label}: ${normalizeLine(getCellText(cell))}`);
+}
+
+function addValue(content: RowContent, reader: ColumnReader, row: TableRow, value: unknown): void {
   const { values } = content;
   switch (reader.field) {
     case "distilleryAndName":
@@ -86,6 +96,7 @@ function addValue(content: RowContent, reader: ColumnReader, value: unknown): vo
       break;
     case "status":
       content.statuses.push(value as StatusKeyword);
+      addStatusRemark(content, reader, row);
       break;
     default:
       (values as Record<MappedField, unknown>)[reader.field] = value;
@@ -161,7 +172,7 @@ export function createRowReader(
       const layoutReason = checkCell(row, reader.index);
       if (layoutReason) addError(content, reader, row, layoutReason);
       else if ("reason" in result) addError(content, reader, row, result.reason);
-      else addValue(content, reader, result.value);
+      else addValue(content, reader, row, result.value);
     }
     rejectAmountsWithoutCurrency(content, readers, row);
     if (volumeReader) convertVolumeToFill(content, volumeReader, row);
