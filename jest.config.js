@@ -39,6 +39,7 @@ module.exports = {
   // With Node's --expose-gc, this collects garbage after each file. Otherwise a worker accumulates
   // copies of the app, and releasing their memory takes longer than Jest's 500 ms exit timeout.
   logHeapUsage: true,
+  testSequencer: "<rootDir>/test/support/screen-first-sequencer.js",
   projects: [
     {
       ...sharedOptions,
